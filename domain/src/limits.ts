@@ -1,0 +1,14 @@
+const MB = 1024 * 1024;
+
+/** The stated limits. The app checks them for a quick answer, and the server enforces them. */
+export const LIMITS = {
+  ventures: 2_000,
+  sectorsPerVenture: 500,
+  plotsPerVenture: 20_000,
+  pastedBytes: 5 * MB,
+  pdfBytes: 20 * MB,
+  imageBytes: 10 * MB,
+  imagePixels: 100_000_000,
+} as const;
+
+export const PAGE_SIZE = 50;
