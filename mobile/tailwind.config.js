@@ -1,0 +1,29 @@
+const palette = require('./src/constants/palette.json');
+
+const mapColours = (colours, toEntry) => Object.fromEntries(Object.entries(colours).map(toEntry));
+const variables = (colours) => ({ ':root': mapColours(colours, ([name, value]) => [`--${name}`, value]) });
+const dmSans = (weight) => [`DMSans_${weight}`, 'sans-serif'];
+
+/** @type {import('tailwindcss').Config} */
+module.exports = {
+  content: ['./app/**/*.tsx', './src/**/*.{ts,tsx}'],
+  presets: [require('nativewind/preset')],
+  theme: {
+    extend: {
+      colors: mapColours(palette.light, ([name]) => [name, `var(--${name})`]),
+      fontFamily: {
+        w400: dmSans('400Regular'),
+        w500: dmSans('500Medium'),
+        w600: dmSans('600SemiBold'),
+        w700: dmSans('700Bold'),
+      },
+    },
+  },
+  plugins: [
+    ({ addBase }) =>
+      addBase({
+        ...variables(palette.light),
+        '@media (prefers-color-scheme: dark)': variables(palette.dark),
+      }),
+  ],
+};

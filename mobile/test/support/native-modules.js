@@ -1,0 +1,1 @@
+jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
