@@ -2,6 +2,7 @@ export * from './errors';
 export * from './facing';
 export * from './format';
 export * from './limits';
+export { readAmount, readArea } from './sheet/numbers';
 export * from './status';
 export * from './text';
 export * from './vacant';
