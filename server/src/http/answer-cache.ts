@@ -1,0 +1,80 @@
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import { LRUCache } from 'lru-cache';
+import { promisify } from 'node:util';
+import { gzip } from 'node:zlib';
+import { audienceOf, type Audience } from './access';
+
+const MAX_BYTES = 24 * 1024 * 1024;
+const compress = promisify(gzip);
+
+/** JSON as it stood at one version. */
+export interface Answer {
+  version: string;
+  body: Buffer;
+}
+
+/** Data that has a version. */
+export interface Versioned {
+  key: string;
+  /** Reads only the present version, and refuses a caller who may not see the data. */
+  version(audience: Audience): Promise<string>;
+  /** Reads the data and its version in one snapshot. */
+  answer(audience: Audience): Promise<Answer>;
+}
+
+function acceptsGzip(request: FastifyRequest): boolean {
+  return /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i.test(request.headers['accept-encoding'] ?? '');
+}
+
+function tagOf(audience: Audience, version: string): string {
+  return `"${audience}-${version}"`;
+}
+
+/**
+ * Keeps the latest answer for each audience, ready to send. The version is read from the database on every
+ * request, so a kept answer is never stale, whichever server took the write.
+ */
+export class AnswerCache {
+  #kept = new LRUCache<string, Answer>({
+    maxSize: MAX_BYTES,
+    sizeCalculation: ({ body }) => body.length + 200,
+  });
+  #building = new Map<string, Promise<Answer>>();
+
+  async send(request: FastifyRequest, reply: FastifyReply, data: Versioned): Promise<void> {
+    const audience = audienceOf(request);
+    const version = await data.version(audience);
+    const tag = tagOf(audience, version);
+    if (request.headers['if-none-match']?.includes(tag)) {
+      return void reply.code(304).header('etag', `W/${tag}`).send();
+    }
+
+    const gzipped = acceptsGzip(request);
+    const key = `${data.key} ${audience} ${gzipped}`;
+    let answer = this.#kept.get(key);
+    if (answer?.version !== version)
+      answer = await this.#build(key, version, gzipped, () => data.answer(audience));
+    if (gzipped) reply.header('content-encoding', 'gzip');
+    void reply
+      .header('etag', `W/${tagOf(audience, answer.version)}`)
+      .header('content-type', 'application/json; charset=utf-8')
+      .send(answer.body);
+  }
+
+  /** Requests that saw the same version share one build. It began after that version, so it is no older. */
+  #build(key: string, version: string, gzipped: boolean, read: () => Promise<Answer>): Promise<Answer> {
+    const job = `${key} ${version}`;
+    let building = this.#building.get(job);
+    if (!building) {
+      building = read()
+        .then(async (plain) => {
+          const answer = gzipped ? { ...plain, body: await compress(plain.body) } : plain;
+          this.#kept.set(key, answer);
+          return answer;
+        })
+        .finally(() => this.#building.delete(job));
+      this.#building.set(job, building);
+    }
+    return building;
+  }
+}
