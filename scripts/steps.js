@@ -1,7 +1,7 @@
 // Plain JavaScript with no imports from packages: in a fresh clone this runs before anything is installed.
 import { spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
-import { existsSync, readFileSync, statSync, writeFileSync, readdirSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
@@ -16,7 +16,7 @@ export const TOOL_ENV = {
 /**
  * Runs a command line, and ends this process if it fails.
  * @param {string} command
- * @param {{ cwd?: string, env?: Record<string, string> }} [options]
+ * @param {{ cwd?: string, env?: Record<string, string | undefined> }} [options]
  */
 export function run(command, { cwd = '.', env } = {}) {
   const options = { cwd: join(ROOT, cwd), env: { ...TOOL_ENV, ...env }, shell: true, stdio: 'inherit' };
@@ -25,7 +25,7 @@ export function run(command, { cwd = '.', env } = {}) {
 }
 
 /** @param {string} path @returns {string[]} */
-function filesUnder(path) {
+export function filesUnder(path) {
   if (!statSync(path).isDirectory()) return [path];
   return readdirSync(path)
     .sort()
@@ -34,9 +34,9 @@ function filesUnder(path) {
 
 /**
  * Does `work` unless `stamp` shows that it was done for these very inputs.
- * @param {string} stamp @param {string[]} inputs @param {() => void} work
+ * @param {string} stamp @param {string[]} inputs @param {() => void | Promise<void>} work
  */
-export function whenChanged(stamp, inputs, work) {
+export async function whenChanged(stamp, inputs, work) {
   const hash = createHash('sha256');
   for (const file of inputs.flatMap((input) => filesUnder(join(ROOT, input)))) {
     hash.update(file.slice(ROOT.length)).update(readFileSync(file));
@@ -44,6 +44,7 @@ export function whenChanged(stamp, inputs, work) {
   const digest = hash.digest('hex');
   const path = join(ROOT, stamp);
   if (existsSync(path) && readFileSync(path, 'utf8') === digest) return;
-  work();
+  rmSync(path, { force: true });
+  await work();
   writeFileSync(path, digest);
 }
