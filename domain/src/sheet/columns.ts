@@ -2,7 +2,7 @@ import { AREA_UNITS, type AreaUnit } from '../schemas/paste';
 import type { Status } from '../status';
 import { LOCAL_UNIT, scaleNamed, unitNamed } from './numbers';
 import { quoted } from './problems';
-import { statusNamed, wordsOf } from './words';
+import { mentionsTaken, statusNamed, wordsOf } from './words';
 
 export interface Column {
   at: number;
@@ -57,7 +57,7 @@ const STATUS =
   /^(?:plot|unit|sales?|booking|current|present|new|old|latest|inventory|availability)?(?:status|staus|satus|stauts)(?:\d|ason.*|of(?:the)?plot)?$|^(?:available|sold|unsold|vacant|booked){2,}$/;
 const OTHER_STATUS = /status|^(?:position|stage)$/;
 const BUYER =
-  /buyer|purchaser|customer|client|allott?ee|vendee|(?:sold|booked|blocked|reserved|registered|allott?ed|held)(?:to|by|for|on|date)|(?:sale|booking|registration|regn?|agreement)(?:date|no)|dateof(?:sale|booking|reg)|saledeed|^doc(?:ument)?(?:no|number)|(?:advance|amount)(?:paid|received)|^paid/;
+  /buyer|purchaser|customer|client|allott?ee|vendee|(?:sold|booked|blocked|reserved|registered|allott?ed|held)(?:to|by|for|on|date)|(?:sale|booking|registration|regn?|agreement)(?:date|no)|dateof(?:sale|booking|reg)|saledeed|^doc(?:ument)?(?:no|number)|(?:advance|amount)(?:paid|received)|^paid|^(?:registration|payment|agreement)status$|^(?:registration|booking)$/;
 // These may as well name the landowner or an agent, so they count only where no status column says better.
 const PERHAPS_BUYER =
   /owner|^(?:party)?name$|^party$|^(?:phone|mobile|contact)(?:no|number)?$|^(?:advance|token)/;
@@ -167,7 +167,13 @@ export function readColumns(cells: string[]): Columns | string {
     price: priceColumn(headers),
     statuses,
     notes: matching(NOTES),
-    buyers: [...matching(BUYER), ...(statuses.length === 0 ? matching(PERHAPS_BUYER) : [])],
+    buyers: headers.filter(
+      ({ at, key, header }) =>
+        !statuses.some((status) => status.at === at) &&
+        (BUYER.test(key) ||
+          mentionsTaken(headerWords(header).join(' ')) ||
+          (statuses.length === 0 && PERHAPS_BUYER.test(key))),
+    ),
     serial: matching(SERIAL)[0],
   };
 }

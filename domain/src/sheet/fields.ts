@@ -1,4 +1,3 @@
-import type { z } from 'zod';
 import type { AreaUnit, Paste, PastedPlot } from '../schemas/paste';
 import { plotFieldsSchema } from '../schemas/plot';
 import { localUnitMessage, type Columns } from './columns';
@@ -10,18 +9,6 @@ import { statusReader } from './status';
 import { facingNamed, remembering } from './words';
 
 const RULES = plotFieldsSchema.shape;
-
-/** The value as its rule accepts it, or undefined once the line has been named as a problem. */
-export function checked<T>(
-  rule: z.ZodType<T>,
-  value: unknown,
-  line: number,
-  problems: Problems,
-): T | undefined {
-  const result = rule.safeParse(value);
-  if (!result.success) problems.add(line, `${result.error.issues[0]?.message}.`);
-  return result.data;
-}
 
 export type PlotFields = Pick<PastedPlot, 'facing' | 'areaSqYd' | 'price' | 'status' | 'notes'>;
 
@@ -36,6 +23,9 @@ export class FieldReader {
   private readonly facingNamed = remembering(facingNamed);
   private readonly measure = remembering(readMeasure);
   private readonly amount;
+  private readonly areaRule = remembering((area: number) => RULES.areaSqYd.safeParse(area));
+  private readonly priceRule = remembering((price: number | null) => RULES.price.safeParse(price));
+  private readonly notesRule = remembering((notes: string) => RULES.notes.safeParse(notes));
 
   constructor(
     private readonly paste: Paste,
@@ -50,7 +40,7 @@ export class FieldReader {
       new Meanings('status', paste.meanings?.status, problems),
       problems,
     );
-    this.amount = remembering((cell) => readAmount(cell, columns.price?.scale));
+    this.amount = remembering((cell: string) => readAmount(cell, columns.price?.scale));
   }
 
   read(row: PlotLine): PlotFields | undefined {
@@ -73,14 +63,16 @@ export class FieldReader {
     if (!column) return this.fail(line, 'The area is empty.');
     const cell = cells[column.at] ?? '';
     const measure = this.measure(cell);
-    let unit = measure?.unit ?? column.unit;
-    let local = measure ? null : LOCAL_UNIT.exec(cell);
-    for (const { at } of unit ? [] : this.columns.units) {
-      unit ??= unitNamed(cells[at] ?? '');
-      local ??= LOCAL_UNIT.exec(cells[at] ?? '');
-      if (unit) this.areaPlaces.add(at);
-    }
+    const unitColumn = this.columns.units.find(
+      ({ at }) => /^(?:\D+|[a-z]*[mtd]2)$/.test(cells[at] ?? '') && !isBlank(cells[at] ?? ''),
+    );
+    const unitCell = (measure?.unit ?? column.unit) ? undefined : unitColumn && cells[unitColumn.at];
+    let unit = measure?.unit ?? column.unit ?? (unitCell ? unitNamed(unitCell) : undefined);
+    const local = LOCAL_UNIT.exec(measure ? (unitCell ?? '') : cell);
     if (local) return this.fail(line, localUnitMessage(local[0]));
+    if (unitCell && !unit)
+      return this.fail(line, `${quoted(unitCell)} is not a unit. Use sq yd, sq ft, sq m or cents.`);
+    if (unitCell && unitColumn) this.areaPlaces.add(unitColumn.at);
     if (!measure)
       return this.fail(
         line,
@@ -88,11 +80,12 @@ export class FieldReader {
       );
     this.areaPlaces.add(column.at);
     unit ??= this.assumedAreaUnit = this.paste.areaUnit ?? 'sqyd';
-    return checked(RULES.areaSqYd, toSqYd(measure.value, unit), line, this.problems);
+    return this.problems.check(this.areaRule(toSqYd(measure.value, unit)), line);
   }
 
   private price({ cells, line }: PlotLine): number | null | undefined {
-    const cell = this.columns.price && cells[this.columns.price.at];
+    const column = this.columns.price;
+    const cell = column && cells[column.at];
     if (!cell) return null;
     const amount = this.amount(cell);
     if (amount === undefined)
@@ -100,14 +93,17 @@ export class FieldReader {
         line,
         `${quoted(cell)} is not a price. Write an amount, such as 12,50,000 or 18.5 Lakhs.`,
       );
-    return checked(RULES.price, amount, line, this.problems);
+    if (amount && column.scale >= 1e5 && amount / column.scale >= 10_000)
+      return this.fail(line, `${quoted(cell)} looks like rupees, but is under ${quoted(column.header)}.`);
+    return this.problems.check(this.priceRule(amount), line);
   }
 
   private notes({ cells, line }: PlotLine, statusWords: string[]): string | null | undefined {
-    const written = this.columns.notes.map(({ at }) => cells[at] ?? '');
-    const parts = [...statusWords, ...written].filter((part) => !isBlank(part));
-    return parts.length === 0
-      ? null
-      : checked(RULES.notes, [...new Set(parts)].join('; '), line, this.problems);
+    const parts = [...statusWords];
+    for (const { at } of this.columns.notes) {
+      const cell = cells[at];
+      if (cell && !isBlank(cell) && !parts.includes(cell)) parts.push(cell);
+    }
+    return parts.length === 0 ? null : this.problems.check(this.notesRule(parts.join('; ')), line);
   }
 }

@@ -63,8 +63,10 @@ export function readPlotSheet(paste: Paste, venture: VentureContents): SheetResu
     const name = names.read(entry);
     const rest = fields.read(entry);
     if (!name || !rest) continue;
-    plots.push({ line: entry.line, ...name, ...rest });
-    counts[rest.status] += 1;
+    const { plotNumber, sectorName } = name;
+    const { facing, areaSqYd, price, status, notes } = rest;
+    plots.push({ line: entry.line, plotNumber, sectorName, facing, areaSqYd, price, status, notes });
+    counts[status] += 1;
   }
   if (problems.count > 0) return problems.refusal();
 

@@ -6,11 +6,12 @@ import { plotFieldsSchema } from '../schemas/plot';
 import { sectorFieldsSchema } from '../schemas/sector';
 import { sameKey } from '../text';
 import type { Column, Columns } from './columns';
-import { checked } from './fields';
 import { isBlank } from './numbers';
 import { quoted, type Problems } from './problems';
 import type { PlotLine } from './rows';
+import { remembering } from './words';
 
+const NUMBER_RULE = plotFieldsSchema.shape.plotNumber;
 const DEFAULT_SECTOR = 'Main';
 const MONTH = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)';
 // What a spreadsheet makes of plot 4/1 or 43/1, and of a formula that broke.
@@ -23,6 +24,11 @@ const MANGLED = new RegExp(
 export interface VentureContents {
   sectorNames: string[];
   plotNumbers: string[];
+}
+
+/** One space between words, and 12 for the 12.0 that some exports write. */
+function tidied(number: string): string {
+  return number.replace(/\s+/g, ' ').replace(/^(\d+)\.0+$/, '$1');
 }
 
 /** "A-12" for plot 12 of "Block A". A number that starts with its sector is left as it is. */
@@ -40,6 +46,7 @@ export class NameReader {
   /** Undefined when the list has no such column, or has left all of it empty. */
   readonly sectorColumn: Column | undefined;
   private readonly sectors: Map<string, string>;
+  private readonly sectorKey = remembering(sameKey);
   private readonly existing: Set<string>;
   private readonly seen = new Map<string, { line: number; sectorName: string | undefined }>();
 
@@ -68,13 +75,11 @@ export class NameReader {
     const typed = this.sectorColumn
       ? cells[this.sectorColumn.at] || (sectorHeading ?? '')
       : (sectorHeading ?? (only && !another ? only : DEFAULT_SECTOR));
-    const known = this.sectors.get(sameKey(typed));
+    const known = this.sectors.get(this.sectorKey(typed));
     if (known) return known;
-    const name = checked(
-      sectorFieldsSchema.shape.name,
-      sameKey(typed) && typed.replace(/\s+/g, ' '),
+    const name = this.problems.check(
+      sectorFieldsSchema.shape.name.safeParse(sameKey(typed) && typed.replace(/\s+/g, ' ')),
       line,
-      this.problems,
     );
     if (!name) return undefined;
     if (this.sectors.size === LIMITS.sectorsPerVenture)
@@ -93,9 +98,9 @@ export class NameReader {
       );
       return undefined;
     }
-    const typed = isBlank(cell) ? '' : cell.replace(/\s+/g, ' ');
+    const typed = isBlank(cell) ? '' : /[\s.]/.test(cell) ? tidied(cell) : cell;
     const full = this.prefixWithSector && sectorName && typed ? prefixed(typed, sectorName) : typed;
-    const number = checked(plotFieldsSchema.shape.plotNumber, full, line, this.problems);
+    const number = this.problems.check(NUMBER_RULE.safeParse(full), line);
     if (!number) return undefined;
 
     const key = sameKey(number);

@@ -24,6 +24,7 @@ const LONGEST = 60;
 const BLANK = /^(?:[-\u2010-\u2015\u2212]*|n\/?a|n\.a\.?|nil|null|none)$/i;
 // Groups are Indian (12,50,000) or Western (1,250,000). Anything else, such as 2,3, has no one reading.
 const NUMBER = /^(?:\d+|[1-9]\d{0,2}(?:[, ]\d{3})+|[1-9]\d?(?:[, ]\d\d)+[, ]\d{3})?(?:\.\d+)?$/;
+const DIGITS_ONLY = /^[\d,.]+$/;
 const NUMBER_THEN_WORDS = /^([\d., ]*\d)(.*)$/;
 const RUPEE_SIGNS = /^(?:₹|rs|inr|rupees)\.?:? ?| ?(?:₹|rs\.?|inr|rupees)? ?(?:\/ ?[-=])? ?(?:only)?$/g;
 
@@ -53,7 +54,7 @@ function tidy(text: string): string {
 function splitNumber(text: string): { value: number; words: string } | undefined {
   const [, digits, words = ''] = NUMBER_THEN_WORDS.exec(text) ?? [];
   if (!digits || !NUMBER.test(digits)) return undefined;
-  return { value: Number(digits.replace(/[, ]/g, '')), words: words.replace(/\.$/, '').trim() };
+  return { value: Number(digits.replace(/[, ]/g, '')), words: words && words.replace(/\.$/, '').trim() };
 }
 
 /**
@@ -62,7 +63,7 @@ function splitNumber(text: string): { value: number; words: string } | undefined
  */
 export function readAmount(text: string, scale = 1): number | null | undefined {
   if (text.length > LONGEST) return undefined;
-  const bare = tidy(text).replace(RUPEE_SIGNS, '');
+  const bare = DIGITS_ONLY.test(text) ? text : tidy(text).replace(RUPEE_SIGNS, '');
   if (isBlank(bare)) return null;
   const number = splitNumber(bare);
   const times = number?.words ? scaleNamed(number.words) : scale;

@@ -1,3 +1,4 @@
+import type { z } from 'zod';
 import { countOf } from '../format';
 import type { PasteProblems } from '../schemas/paste';
 import { sameKey } from '../text';
@@ -25,6 +26,14 @@ export class Problems {
   add(line: number, message: string): void {
     this.count += 1;
     if (this.listed.length < LISTED_PROBLEMS) this.listed.push({ line, message });
+  }
+
+  /** The value that a rule accepted, or undefined once the line has been named as a problem. */
+  check<T>(result: z.ZodSafeParseResult<T>, line: number): T | undefined {
+    if (result.success) return result.data;
+    // zod builds its error on first use, which is wasted on a problem that is only counted.
+    this.add(line, this.listed.length < LISTED_PROBLEMS ? `${result.error.issues[0]?.message}.` : '');
+    return undefined;
   }
 
   /** Offers a word for the employee to explain, once, as it was first spelled. */

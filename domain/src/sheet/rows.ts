@@ -21,6 +21,7 @@ const TOTAL = /^(?:(?:grand|sub|net|(?:sector|block|phase) \w+) ?)?totals?\b/;
 const SECTOR_HEADING =
   /^(?:(?:sector|block|phase)\b[ :.-]*[a-z\d]{1,4}|[a-z\d]{1,4}[ -]+(?:sector|block|phase)):?$/i;
 const STARTS_LIKE_A_PLOT = /^(?:plot\W*(?:no\W*)?)?[a-z]{0,3}[ /-]?\d/i;
+const COUNT = /^\w+(?: plots)? ?[:=-] ?\d+$/i;
 const RULE = /^[\s:=_*+-]+$/;
 const NUMBER_START = /^(?:₹|rs\.?|inr)? ?\d{1,3}$/i;
 const NUMBER_REST = /^(?:\d\d,)*\d{3}(?![\d])/;
@@ -75,12 +76,18 @@ type Kind = 'plot' | 'nothing' | 'other-header' | 'count' | 'text';
 function kindOf({ columns, header }: Table, { cells }: Row): Kind {
   const number = cells[columns.plotNumber.at] ?? '';
   const facing = cells[columns.facing.at] ?? '';
-  if (facing && /\d/.test(number)) return 'plot';
+  const isNumbered = /\d/.test(number);
+  if (isNumbered && /^[nsew]/i.test(facing)) return 'plot';
+  // Far wider than the table: no heading or total, and not worth searching.
+  if (cells.findLastIndex(Boolean) > 2 * header.cells.length) return 'plot';
   const filled = cells.filter((cell, at) => cell && !(at === columns.serial?.at && /^\d+$/.test(cell)));
   if (filled.every((cell) => RULE.test(cell)) || sameCells(cells, header.cells)) return 'nothing';
   if (facingNamed(facing) && filled.length > 1) return 'plot';
   const [first = '', ...rest] = filled;
-  if (TOTAL.test(wordsOf(first))) return 'count';
+  // A total's label may stand in any column. Beside a plot number, "Total paid" is only a remark.
+  const label = TOTAL.exec(wordsOf(filled.find((cell) => /[a-z]/i.test(cell)) ?? ''));
+  if (label && (!isNumbered || /^(?: (?:plots|area|extent))?$/.test(label.input.slice(label[0].length))))
+    return 'count';
   if (rest.length === 0)
     return STARTS_LIKE_A_PLOT.test(first) && !SECTOR_HEADING.test(first) ? 'plot' : 'text';
   if (rest.length === 1 && statusNamed(first) && /^\d+$/.test(rest.join())) return 'count';
@@ -147,7 +154,7 @@ export function plotLines(table: Table): (PlotLine | FaultyLine)[] {
     else if (sector) sectorHeading = sector;
     else if (!hasStatus && (mentionsTaken(text) || (isHeading && !mentionsAvailable(text))))
       lines.push({ line, fault: needsStatusColumn(text) });
-    else if (kind === 'text' && mentionsTaken(text) && /\d/.test(text) && !/^\D+[:=-] ?\d+$/.test(text))
+    else if (kind === 'text' && mentionsTaken(text) && /\d/.test(text) && !COUNT.test(text))
       lines.push({
         line,
         fault: `${quoted(text)} may overrule the Status column. Put it there, and remove this line.`,

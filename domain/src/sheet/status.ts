@@ -6,10 +6,19 @@ import { quoted, type Problems } from './problems';
 import type { PlotLine } from './rows';
 import { mentionsTaken, remembering, statusNamed, yesOrNo } from './words';
 
+// Most cells are numbers or codes such as A-12, and need no closer look.
+const MAY_HOLD_A_WORD = /[a-z] ?[a-z] ?[a-z]|[^ -~₹]/i;
+
 export interface StatusReading {
   status: Status;
   /** The words that said more than the status, for the notes. */
   remarks: string[];
+}
+
+/** Whether a cell of a column about buyers says anything but "nobody" or "not yet". */
+function namesBuyer(cell: string): boolean {
+  const notYet = /^(?:pending|unpaid|not \w+(?: \w+)?|₹? ?0[.0]*)$/i;
+  return !isBlank(cell) && yesOrNo(cell) !== false && !notYet.test(cell) && !statusNamed(cell);
 }
 
 /** Without a status column, one that reads "Available" on some rows is a status under another name. */
@@ -43,12 +52,13 @@ export function statusReader(
   /** What stands against reading the row as available. */
   function doubt(row: PlotLine): string | undefined {
     const { cells } = row;
-    const filled = (cell = ''): boolean => !isBlank(cell) && yesOrNo(cell) !== false;
-    const word = cells.findIndex((cell, at) => /[^\d,. ]/.test(cell) && !statusPlaces.has(at) && taken(cell));
+    const word = cells.findIndex(
+      (cell, at) => !statusPlaces.has(at) && MAY_HOLD_A_WORD.test(cell) && taken(cell),
+    );
     const at =
       word >= 0
         ? word
-        : (buyers.find((buyer) => filled(cells[buyer.at]) && !named(cells[buyer.at] ?? ''))?.at ??
+        : (buyers.find((buyer) => namesBuyer(cells[buyer.at] ?? ''))?.at ??
           disguised.find((place) => named(cells[place] ?? '')?.status !== 'available'));
     if (at !== undefined) return `the column ${says(row, at)}`;
     return row.takenHeading && `it is under the heading ${quoted(row.takenHeading)}`;

@@ -50,12 +50,25 @@ function plainLines(pasted: string): string | Refusal {
   if (isTooLarge(pasted)) return refuse(1, REFUSALS.pasteTooLarge);
   let end = pasted.length;
   while (end > 0 && '\r\n\t ,;'.includes(pasted.charAt(end - 1))) end -= 1;
-  const lines = pasted.slice(0, end).split(/\r\n?|\n/, MOST_LINES + 1);
+  const text = pasted.slice(0, end);
+  const hasReturns = text.includes('\r');
+  const lines = text.split(hasReturns ? /\r\n?|\n/ : '\n', MOST_LINES + 1);
   if (lines.length > MOST_LINES) return refuse(MOST_LINES + 1, `That is too many lines. ${TOO_MANY_PLOTS}.`);
   const long = lines.findIndex((line) => line.length > LONGEST_LINE);
   if (long >= 0)
     return refuse(long + 1, 'This line is too long for a plot. Put each plot on a line of its own.');
-  return lines.join('\n').replace(/^\ufeff+/, '');
+  return (hasReturns ? lines.join('\n') : text).replace(/^\ufeff+/, '');
+}
+
+/**
+ * The parser takes a quote at the very start of a cell, and no other, as wrapping the cell. People put a space
+ * before one that does (`, "8,00,000"`), and none before one that doesn't (`"Example" Farms`).
+ */
+function withTypedQuotes(text: string, delimiter: string): string {
+  const spaced = new RegExp(`[${delimiter}] +"(?!"[^${delimiter}\\n])`, 'g');
+  const quotedWord = new RegExp(`(^|[\\n${delimiter}])(?="[^"\\n${delimiter}]+" *[^\\s"${delimiter}])`, 'g');
+  if (!text.includes('"')) return text;
+  return (delimiter === '\t' ? text : text.replace(spaced, `${delimiter}"`)).replace(quotedWord, '$1 ');
 }
 
 /** Splits text into rows, up to `most` of them or the first broken quote. */
@@ -63,12 +76,7 @@ function parse(text: string, delimiter: string, most: number): { rows: Row[]; br
   const rows: Row[] = [];
   let line = 1;
   let brokenAt: number | undefined;
-  // People type a space after a comma, and the parser sees a quote only at the very start of a cell.
-  const snug =
-    delimiter === '\t'
-      ? text
-      : text.replace(new RegExp(`\\${delimiter} +"(?!"[^,;\\n])`, 'g'), `${delimiter}"`);
-  Papa.parse<string[]>(snug, {
+  Papa.parse<string[]>(withTypedQuotes(text, delimiter), {
     delimiter,
     newline: '\n',
     step({ data, errors }, parser) {

@@ -1,5 +1,6 @@
 import { FACINGS, type Facing } from '../facing';
 import type { Status } from '../status';
+import { sameKey } from '../text';
 
 /** Lower-case words, one space apart, without punctuation. */
 export function wordsOf(text: string): string {
@@ -29,7 +30,7 @@ const HAS_SOLD = new RegExp(`\\b(?:${SOLD})\\b`);
 const STARTS_TAKEN = new RegExp(`^(?:${SOLD}|${BLOCKED})\\b`);
 const DOUBT = /\b(?:not?|un\w+|avail\w*|vacant|open|free|cancel\w*|releas\w*|expired|resale|re ?open\w*)\b/;
 // Whole cells only, and with no mark beside the word: "Available?" and "Available soon" are not available.
-const AVAILABLE = /^(?:(?:available|open)(?:[ _-]for[ _-]sale)?|vacant|un[ _-]?sold)\.?$/i;
+const AVAILABLE = /^(?:(?:available|open)(?:[_-]?for[_-]?sale)?|vacant|un[_-]?sold)\.?$/;
 const SAYS_NO_MORE = /^(?:blocked|sold(?: ?out)?)$/;
 
 export interface StatusWord {
@@ -39,7 +40,7 @@ export interface StatusWord {
 }
 
 export function statusNamed(text: string): StatusWord | undefined {
-  if (AVAILABLE.test(text)) return { status: 'available', saysMore: false };
+  if (AVAILABLE.test(sameKey(text))) return { status: 'available', saysMore: false };
   const words = wordsOf(text);
   if (!STARTS_TAKEN.test(words) || DOUBT.test(words) || text.includes('?')) return undefined;
   return { status: HAS_SOLD.test(words) ? 'sold' : 'blocked', saysMore: !SAYS_NO_MORE.test(words) };
@@ -49,7 +50,7 @@ export function statusNamed(text: string): StatusWord | undefined {
 const TAKEN = [
   SOLD,
   BLOCKED,
-  'resold|saled|regd|allott?ed|purchased|bought|occupied|taken|mortage|mortgauge|unavailable',
+  's o l d|resold|saled|regd|allott?ed|purchased|bought|occupied|taken|mortage|mortgauge|unavailable',
   'not (?:avail\\w*|vacant|open|for sale)|no longer (?:avail\\w*|vacant)',
   '(?:advance|token|amount|fully) (?:paid|received|given)|(?:sale|agreement|registration|booking) (?:done|completed?|over)',
 ].join('|');
@@ -68,9 +69,11 @@ const HARMLESS = new RegExp(
 
 /** Whether free text, such as a remark or a title, says that something is sold or blocked. */
 export function mentionsTaken(text: string): boolean {
-  if (text.length < 3) return false;
-  const words = wordsOf(text);
-  return HAS_TAKEN.test(words) && HAS_TAKEN.test(words.replace(HARMLESS, '|'));
+  if (!HAS_TAKEN.test(wordsOf(text))) return false;
+  // Clause by clause, so that "No, sold" is not taken for "not sold".
+  return text
+    .split(/[,.;:!?()\n]+| - /)
+    .some((clause) => HAS_TAKEN.test(wordsOf(clause).replace(HARMLESS, '|')));
 }
 
 export function mentionsAvailable(text: string): boolean {
@@ -84,10 +87,11 @@ export function yesOrNo(text: string): boolean | undefined {
 }
 
 /** Remembers answers, since a column repeats a few words thousands of times. */
-export function remembering<T>(read: (text: string) => T): (text: string) => T {
-  const answers = new Map<string, T>();
+export function remembering<Key, T>(read: (text: Key) => T): (text: Key) => T {
+  const answers = new Map<Key, T>();
   return (text) => {
-    if (answers.has(text)) return answers.get(text) as T;
+    const known = answers.get(text);
+    if (known !== undefined || answers.has(text)) return known as T;
     const answer = read(text);
     if (answers.size < 5_000) answers.set(text, answer);
     return answer;
