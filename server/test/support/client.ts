@@ -97,7 +97,8 @@ export class Client {
     const wrong = [];
     for (const venture of await this.must('GET', '/ventures')) {
       const { version, sectors, plots } = await this.must('GET', `/ventures/${venture.id}/plots`);
-      const count = (status: string) => plots.filter((plot) => plot.status === status).length;
+      const count = (status: string) =>
+        plots.filter((plot: { status: string }) => plot.status === status).length;
       const recount = {
         version,
         sectorCount: sectors.length,
@@ -128,7 +129,7 @@ export function plotIn(sector: { id: string; ventureId: string }, fields = {}) {
 export function form(fields: Record<string, string>, file?: Uint8Array) {
   const data = new FormData();
   for (const [name, value] of Object.entries({ title: 'Untitled', ...fields })) data.set(name, value);
-  if (file) data.set('file', new Blob([file], { type: 'text/plain' }), 'file.txt');
+  if (file) data.set('file', new Blob([new Uint8Array(file)], { type: 'text/plain' }), 'file.txt');
   return data;
 }
 
