@@ -82,8 +82,8 @@ function readAreaHeader(header: string, key: string): { rank: number; unit?: Are
 }
 
 function askedStatus(key: string): Status | undefined {
-  const word = key.replace(/^is|(?:yn|yesno|ornot)$/g, '');
-  if (/^(?:availability|avail|avl|forsale)$/.test(word)) return 'available';
+  const word = key.replace(/^(?:is|the|plot|unit|still|currently)+|(?:yn|yesno|ornot|now)$/g, '');
+  if (/^(?:availability|avail|avl|forsale|instock)$/.test(word)) return 'available';
   return /^[a-z]+$/.test(word) ? statusNamed(word)?.status : undefined;
 }
 
@@ -124,8 +124,9 @@ function statusColumns(headers: Header[]): StatusColumn[] {
   const sure = headers
     .map((column) => ({ ...column, asks: askedStatus(column.key) }))
     .filter(({ key, asks }) => asks ?? STATUS.test(key));
-  if (sure.length > 0) return sure;
-  return best(headers, [OTHER_STATUS]).map((column) => ({ ...column, asks: undefined }));
+  // "Mortgage: No" alone doesn't say whether a plot is sold.
+  if (sure.some(({ asks }) => asks !== 'blocked')) return sure;
+  return [...sure, ...best(headers, [OTHER_STATUS]).map((column) => ({ ...column, asks: undefined }))];
 }
 
 /** How many of the three columns that every list needs are named in a row. */

@@ -108,6 +108,8 @@ describe('a plot that may be taken is never read as available', () => {
     [{ Status: 'Open', 'Sale status': 'Gone' }, 'Gone'],
     [{ Available: 'No' }, '"No"'],
     [{ 'Not available': 'Yes' }, 'Not available'],
+    [{ 'Plot still available?': 'No' }, '"No"'],
+    [{ Mortgage: 'No', 'Deal status': 'Gone' }, 'Gone'],
     [{ 'Sold?': '' }, 'empty'],
     [{ Sold: 'x' }, '"x"'],
   ])('%j', (cells, named) => {
