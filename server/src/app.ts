@@ -75,9 +75,7 @@ export function buildApp(
   parseBodies(app);
 
   const apiSegments = new Set<string>();
-  app.addHook('onRoute', ({ url, config }) => {
-    if (config?.access) apiSegments.add(firstSegment(url));
-  });
+  app.addHook('onRoute', ({ url }) => void apiSegments.add(firstSegment(url)));
 
   // Any origin may call: the session is a header, never a cookie that a browser would add unasked.
   void app.register(cors, {

@@ -14,7 +14,10 @@ export interface Store {
 
 /** Opens the files under `dataDir`, and the SQLite database beside them unless another is named. */
 export async function openStore(dataDir: string, database?: DatabaseLocation): Promise<Store> {
-  await mkdir(dataDir, { recursive: true, mode: 0o700 });
-  const files = await FileStore.open(dataDir);
+  const files = await mkdir(dataDir, { recursive: true, mode: 0o700 })
+    .then(() => FileStore.open(dataDir))
+    .catch((cause: Error) => {
+      throw new Error(`Cannot use the data folder ${dataDir}: ${cause.message}`, { cause });
+    });
   return { files, db: await openDatabase(database ?? { path: join(dataDir, DATABASE_FILE) }) };
 }

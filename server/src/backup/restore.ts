@@ -1,8 +1,9 @@
 import { createReadStream, existsSync } from 'node:fs';
 import { join } from 'node:path';
+import { PassThrough } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip } from 'node:zlib';
-import { Unpack } from 'tar';
+import { extract } from 'tar';
 import { openDatabase } from '../db/open';
 import type { Database } from '../db/tables';
 import { FILES_FOLDER } from '../media/file-store';
@@ -14,15 +15,17 @@ const FILE_NAME = /^\w[\w.]*$/;
 
 async function unpack(file: string, folder: string): Promise<void> {
   const notABackup = `${file} is damaged, or is not a backup.`;
-  const unpacker = new Unpack({
-    cwd: folder,
-    strict: true,
-    preserveOwner: false,
-    filter: (_path, entry) => 'type' in entry && entry.type === 'File',
-  });
   try {
-    // Unzipping apart from tar checks the archive to its last byte.
-    await pipeline(createReadStream(file), createGunzip(), unpacker);
+    // Reading it through first checks the archive to its last byte, which tar does not.
+    await pipeline(createReadStream(file), createGunzip(), new PassThrough().resume());
+    extract({
+      file,
+      cwd: folder,
+      sync: true,
+      strict: true,
+      preserveOwner: false,
+      filter: (_path, entry) => 'type' in entry && entry.type === 'File',
+    });
   } catch (cause) {
     throw (cause as NodeJS.ErrnoException).syscall ? cause : new Error(notABackup, { cause });
   }
