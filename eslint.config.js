@@ -11,12 +11,13 @@ function border(files, ...entries) {
 }
 
 const noServer = [['@plot/server', '**/server/**'], 'The app and the server share code only through domain.'];
-const noHttp = [['axios', '**/services/http'], 'Only services speak HTTP.'];
+const noHttp = [['axios'], 'Only services speak HTTP.'];
 const noServices = [['**/services/*'], 'Screens reach services through hooks.'];
 
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', '**/expo-env.d.ts', 'data/', 'demo-data/']),
   { files: ['mobile/**'], extends: [expo], rules: { 'import/no-unresolved': 'off' } },
+  { files: ['mobile/test/**/*.js'], languageOptions: { globals: { jest: 'readonly' } } },
   { ignores: ['mobile/**'], extends: [tseslint.configs.recommended] },
   {
     files: ['**/*.ts', '**/*.tsx'],

@@ -1,3 +1,4 @@
+export * from './coordinates';
 export * from './errors';
 export * from './facing';
 export * from './format';

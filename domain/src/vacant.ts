@@ -1,6 +1,6 @@
 import { FACINGS, type Facing } from './facing';
 import type { Plot, PlotList } from './schemas/plot';
-import { sameKey } from './text';
+import { sameKey, sortNaturally } from './text';
 
 export type PlotOrder = 'number' | 'area';
 
@@ -71,4 +71,39 @@ export function matchVacant(rows: readonly PlotRow[], filters: VacantFilters): V
     if (facings.length === 0 || facings.includes(facing)) matches.push(row);
   }
   return { rows: matches, facingCounts };
+}
+
+/** The sectors that these rows are in, in natural order. Sectors of one name count as one. */
+export function sectorCounts(rows: readonly PlotRow[]): { name: string; count: number }[] {
+  const sectors = new Map<string, { name: string; count: number }>();
+  for (const { sectorKey, sectorName } of rows) {
+    const sector = sectors.get(sectorKey) ?? { name: sectorName, count: 0 };
+    sector.count += 1;
+    sectors.set(sectorKey, sector);
+  }
+  return sortNaturally([...sectors.values()], ({ name }) => name);
+}
+
+export interface AreaBand {
+  around: number;
+  min: number;
+  max: number;
+  count: number;
+}
+
+const ROUND_AREAS = [100, 120, 150, 180, 200, 250, 300, 350, 400, 500, 600, 800, 1000];
+const BANDS_OFFERED = 6;
+
+/** Buyers ask for round sizes, and plots are rarely round: the fullest bands within a tenth of one. */
+export function areaBands(rows: readonly PlotRow[]): AreaBand[] {
+  return ROUND_AREAS.map((around) => {
+    const [min, max] = [around - around / 10, around + around / 10];
+    let count = 0;
+    for (const { plot } of rows) if (plot.areaSqYd >= min && plot.areaSqYd <= max) count += 1;
+    return { around, min, max, count };
+  })
+    .filter(({ count }) => count > 0)
+    .sort((a, b) => b.count - a.count)
+    .slice(0, BANDS_OFFERED)
+    .sort((a, b) => a.around - b.around);
 }

@@ -24,3 +24,15 @@ export function ventureSearch<T extends Pick<Venture, 'name' | 'locationText'>>(
     return ventures.filter((_venture, at) => words.every((word) => known[at]?.includes(word)));
   };
 }
+
+/** The text that Share sends. An associate's code is in it twice: for the reader, and in the link. */
+export function ventureShareText(venture: Venture, publicUrl: string, associateCode: string | null): string {
+  const link = `${publicUrl.replace(/\/+$/, '')}/venture/${venture.id}${associateCode ? `?ref=${associateCode}` : ''}`;
+  const lines = [`${venture.name}, ${venture.locationText}`, layoutSummary(venture), link];
+  return (associateCode ? [...lines, `Ref: ${associateCode}`] : lines).join('\n');
+}
+
+/** A blocked plot may yet come back, so a venture with one is not sold out. */
+export function isSoldOut({ totalPlots, soldPlots }: Venture): boolean {
+  return totalPlots > 0 && soldPlots === totalPlots;
+}
