@@ -1,7 +1,48 @@
 import '../global.css';
-import { Slot } from 'expo-router';
-import type { ReactNode } from 'react';
+import { DMSans_400Regular } from '@expo-google-fonts/dm-sans/400Regular';
+import { DMSans_500Medium } from '@expo-google-fonts/dm-sans/500Medium';
+import { DMSans_600SemiBold } from '@expo-google-fonts/dm-sans/600SemiBold';
+import { DMSans_700Bold } from '@expo-google-fonts/dm-sans/700Bold';
+import { useFonts } from 'expo-font';
+import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { AccountScope } from '@/components/shell/AccountScope';
+import { ToastHost } from '@/components/ui/ToastHost';
+import { watchDevice } from '@/lib/sync/device-signals';
+import { resume, useIdentity } from '@/store/identity';
+
+void preventAutoHideAsync();
 
 export default function RootLayout(): ReactNode {
-  return <Slot />;
+  const [fontsLoaded, fontError] = useFonts({
+    DMSans_400Regular,
+    DMSans_500Medium,
+    DMSans_600SemiBold,
+    DMSans_700Bold,
+  });
+  const owner = useIdentity(({ account }) => account?.owner);
+  const ready = owner !== undefined && (fontsLoaded || fontError !== null);
+
+  useEffect(() => {
+    void resume();
+    return watchDevice();
+  }, []);
+  useEffect(() => {
+    if (ready) hide();
+  }, [ready]);
+
+  return (
+    <GestureHandlerRootView style={{ flex: 1 }}>
+      <StatusBar style="auto" />
+      <View className="flex-1 items-center bg-night">
+        <View className="w-full max-w-[620px] flex-1">
+          {ready && <AccountScope key={owner} />}
+          <ToastHost />
+        </View>
+      </View>
+    </GestureHandlerRootView>
+  );
 }

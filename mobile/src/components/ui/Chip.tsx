@@ -1,0 +1,75 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode } from 'react';
+import { View } from 'react-native';
+import { words } from '@/i18n';
+import { Icon } from './Icon';
+import { Tap } from './Tap';
+import { Text } from './Text';
+
+const pill = (on: boolean): string =>
+  `min-h-11 flex-row items-center rounded-full border ${on ? 'border-brand bg-wash' : 'border-line bg-surface'}`;
+
+interface ChoiceChipProps {
+  label: string;
+  chosen: boolean;
+  onPress: () => void;
+  role?: 'radio' | 'tab';
+}
+
+export function ChoiceChip({ label, chosen, onPress, role = 'radio' }: ChoiceChipProps): ReactNode {
+  const state = role === 'tab' ? { 'aria-selected': chosen } : { 'aria-checked': chosen };
+  return (
+    <Tap
+      role={role}
+      {...state}
+      onPress={onPress}
+      className={`${pill(chosen)} min-w-11 justify-center px-3.5`}
+    >
+      <Text variant="medium" tone={chosen ? 'brand' : 'ink'}>
+        {label}
+      </Text>
+    </Tap>
+  );
+}
+
+interface FilterChipProps {
+  name: string;
+  value: string | undefined;
+  onOpen: () => void;
+  onClear: () => void;
+}
+
+/** Opens a sheet of choices. Once set, it shows its value and an × that clears it. */
+export function FilterChip({ name, value, onOpen, onClear }: FilterChipProps): ReactNode {
+  return (
+    <View className={pill(Boolean(value))}>
+      <Tap
+        onPress={onOpen}
+        aria-label={value ? `${name}: ${value}` : name}
+        className={`min-h-11 flex-row items-center gap-1.5 pl-3.5 ${value ? '' : 'pr-3'}`}
+      >
+        <Text
+          variant="medium"
+          tone={value ? 'brand' : 'ink'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+          className="max-w-[150px]"
+        >
+          {value ?? name}
+        </Text>
+        {!value && <Icon glyph={ChevronDown} size={16} />}
+      </Tap>
+      {value && (
+        <Tap
+          onPress={onClear}
+          aria-label={words.common.clearFilter(name)}
+          hitSlop={{ right: 8 }}
+          className="h-11 w-9 items-center justify-center"
+        >
+          <Icon glyph={X} size={15} tone="brand" />
+        </Tap>
+      )}
+    </View>
+  );
+}

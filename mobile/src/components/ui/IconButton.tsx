@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import type { Colour } from '@/hooks/usePalette';
+import { Icon, type Glyph } from './Icon';
+import { Tap } from './Tap';
+
+interface IconButtonProps {
+  glyph: Glyph;
+  label: string;
+  onPress: () => void;
+  tone?: Colour;
+  size?: number;
+  className?: string;
+}
+
+export function IconButton({
+  glyph,
+  label,
+  onPress,
+  tone,
+  size = 20,
+  className = '',
+}: IconButtonProps): ReactNode {
+  return (
+    <Tap
+      aria-label={label}
+      onPress={onPress}
+      className={`h-11 w-11 items-center justify-center rounded-full ${className}`}
+    >
+      <Icon glyph={glyph} size={size} tone={tone} />
+    </Tap>
+  );
+}

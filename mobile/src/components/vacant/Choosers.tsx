@@ -1,0 +1,38 @@
+import { formatSector, sameKey, sectorCounts, type PlotRow, type Venture } from '@plot/domain';
+import type { ReactNode } from 'react';
+import { OptionList } from '@/components/ui/OptionList';
+import { words } from '@/i18n';
+
+interface ChooserProps {
+  chosen: string | undefined;
+  onChoose: (value?: string) => void;
+}
+
+export function VentureChooser({
+  ventures,
+  ...choice
+}: ChooserProps & { ventures: readonly Venture[] }): ReactNode {
+  const options = ventures.map(({ id, name, availablePlots }) => ({
+    value: id,
+    label: name,
+    detail: words.vacant.vacantCount(availablePlots),
+  }));
+  return <OptionList anyLabel={words.vacant.allVentures} options={options} {...choice} />;
+}
+
+export function SectorChooser({
+  stock,
+  chosen = '',
+  onChoose,
+}: ChooserProps & { stock: readonly PlotRow[] }): ReactNode {
+  const options = sectorCounts(stock).map(({ name, count }) => ({
+    value: name,
+    label: formatSector(name),
+    detail: words.vacant.vacantCount(count),
+  }));
+  const current =
+    options.find(({ value }) => sameKey(value) === sameKey(chosen))?.value ?? (chosen || undefined);
+  return (
+    <OptionList anyLabel={words.vacant.allSectors} options={options} chosen={current} onChoose={onChoose} />
+  );
+}

@@ -1,0 +1,74 @@
+import { formatAreaRange, formatSector, type PlotRow, type Venture } from '@plot/domain';
+import { memo, useState } from 'react';
+import { ScrollView } from 'react-native';
+import { FilterChip } from '@/components/ui/Chip';
+import { Sheet } from '@/components/ui/Sheet';
+import { words } from '@/i18n';
+import type { VacantQuery } from '@/lib/vacant-query';
+import { AreaChooser } from './AreaChooser';
+import { SectorChooser, VentureChooser } from './Choosers';
+
+type Filter = 'venture' | 'sector' | 'area';
+
+interface FilterChipsProps extends Pick<VacantQuery, 'ventureId' | 'sector' | 'minArea' | 'maxArea'> {
+  ventures: readonly Venture[] | undefined;
+  stock: readonly PlotRow[];
+  onChange: (change: Partial<VacantQuery>) => void;
+}
+
+export const FilterChips = memo(function FilterChips({
+  ventures = [],
+  stock,
+  onChange,
+  ...query
+}: FilterChipsProps) {
+  const [open, setOpen] = useState<Filter>();
+  const choose = (change: Partial<VacantQuery>): void => {
+    setOpen(undefined);
+    onChange(change);
+  };
+  // One venture's sectors mean nothing in another.
+  const chooseVenture = (ventureId?: string): void =>
+    choose(ventureId === query.ventureId ? {} : { ventureId, sector: undefined });
+  const chooseSector = (sector?: string): void => choose({ sector });
+  const chooseArea = (minArea?: number, maxArea?: number): void => choose({ minArea, maxArea });
+
+  const ventureName =
+    query.ventureId &&
+    (ventures.find(({ id }) => id === query.ventureId)?.name ?? words.vacant.unknownVenture);
+  const chips: [Filter, string | undefined, () => void][] = [
+    ['venture', ventureName, chooseVenture],
+    ['sector', query.sector && formatSector(query.sector), chooseSector],
+    ['area', formatAreaRange(query.minArea, query.maxArea), chooseArea],
+  ];
+
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName="gap-2 px-4"
+    >
+      {chips.map(([filter, value, clear]) => (
+        <FilterChip
+          key={filter}
+          name={words.field[filter]}
+          value={value}
+          onOpen={() => setOpen(filter)}
+          onClear={() => clear()}
+        />
+      ))}
+      {open && (
+        <Sheet title={words.field[open]} onClose={() => setOpen(undefined)}>
+          {open === 'venture' && (
+            <VentureChooser ventures={ventures} chosen={query.ventureId} onChoose={chooseVenture} />
+          )}
+          {open === 'sector' && <SectorChooser stock={stock} chosen={query.sector} onChoose={chooseSector} />}
+          {open === 'area' && (
+            <AreaChooser stock={stock} min={query.minArea} max={query.maxArea} onChoose={chooseArea} />
+          )}
+        </Sheet>
+      )}
+    </ScrollView>
+  );
+});

@@ -1,0 +1,31 @@
+import { COUNT_FIELDS, STATUSES, type Venture } from '@plot/domain';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { STATUS_LOOK } from '@/components/plot/StatusPill';
+import { Text } from '@/components/ui/Text';
+import { words } from '@/i18n';
+
+/** Each status's share of a venture, with the same figures in words beneath. */
+export function AvailabilityBar({ venture }: { venture: Venture }): ReactNode {
+  const shares = STATUSES.map((status) => ({ status, count: venture[COUNT_FIELDS[status]] })).filter(
+    ({ count }) => count > 0,
+  );
+  return (
+    <View className="gap-1.5">
+      <View
+        className={`h-1.5 flex-row gap-0.5 overflow-hidden rounded-full ${shares.length === 0 ? 'bg-line' : ''}`}
+      >
+        {shares.map(({ status, count }) => (
+          <View
+            key={status}
+            className={`min-w-1 ${STATUS_LOOK[status].fill}`}
+            style={{ flexGrow: count, flexBasis: 0 }}
+          />
+        ))}
+      </View>
+      <Text variant="caption" tone="quiet">
+        {words.ventures.breakdown(venture)}
+      </Text>
+    </View>
+  );
+}

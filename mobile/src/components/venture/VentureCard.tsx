@@ -1,0 +1,78 @@
+import { formatNumber, layoutSummary, type Venture } from '@plot/domain';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { Tap } from '@/components/ui/Tap';
+import { Text, type Tone } from '@/components/ui/Text';
+import { words } from '@/i18n';
+import { openVacant, openVenture } from '@/lib/navigation';
+import { AvailabilityBar } from './AvailabilityBar';
+import { Cover } from './Cover';
+import { Location } from './Location';
+import { VentureBadges } from './VentureBadges';
+
+function Count({ value, label, tone }: { value: number; label: string; tone: Tone }): ReactNode {
+  return (
+    <View className="items-center">
+      <Text variant="title" tone={tone} maxFontSizeMultiplier={1.5} className="-mb-0.5">
+        {formatNumber(value)}
+      </Text>
+      <Text variant="caption" tone="quiet" maxFontSizeMultiplier={1.5}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+export const VentureCard = memo(function VentureCard({ venture }: { venture: Venture }) {
+  const { id, name, availablePlots, totalPlots } = venture;
+  return (
+    <View testID="venture-card" className="mx-4 mb-3.5 rounded-2xl border border-line bg-surface shadow-sm">
+      <Tap
+        aria-label={words.ventures.spokenCard(venture)}
+        onPress={() => openVenture(id)}
+        className="overflow-hidden rounded-t-[15px]"
+      >
+        <Cover mediaId={venture.coverMediaId} />
+        <VentureBadges venture={venture} />
+        <View className="gap-2.5 px-4 pb-2.5 pt-3">
+          <View className="flex-row flex-wrap gap-x-3 gap-y-1">
+            <View className="min-w-[130px] flex-1 gap-1">
+              <Text variant="figure">{name}</Text>
+              <Location text={venture.locationText} />
+            </View>
+            <View className="flex-row items-start gap-3.5">
+              <Count
+                value={availablePlots}
+                label={words.ventures.available}
+                tone={availablePlots > 0 ? 'available-ink' : 'quiet'}
+              />
+              <Count value={totalPlots} label={words.ventures.total} tone="ink" />
+            </View>
+          </View>
+          <AvailabilityBar venture={venture} />
+        </View>
+      </Tap>
+      <View className="mx-4 min-h-[52px] flex-row items-center gap-2 border-t border-line py-1">
+        <Text aria-hidden variant="note" className="flex-1">
+          {layoutSummary(venture)}
+        </Text>
+        {availablePlots > 0 && (
+          <Tap
+            aria-label={words.ventures.vacantIn(name)}
+            onPress={() => openVacant(id)}
+            className="min-h-11 justify-center"
+          >
+            <View className="flex-row items-center gap-1 rounded-full bg-wash px-3 py-2">
+              <Text variant="tag" tone="brand">
+                {words.ventures.vacant}
+              </Text>
+              <Icon glyph={ArrowRight} size={14} tone="brand" />
+            </View>
+          </Tap>
+        )}
+      </View>
+    </View>
+  );
+});
