@@ -11,6 +11,7 @@ module.exports = {
   theme: {
     extend: {
       colors: mapColours(palette.light, ([name]) => [name, `var(--${name})`]),
+      boxShadow: { sm: '0px 1px 3px rgba(11, 29, 58, 0.07)', md: '0px 3px 8px rgba(11, 29, 58, 0.28)' },
       fontFamily: {
         w400: dmSans('400Regular'),
         w500: dmSans('500Medium'),

@@ -73,13 +73,18 @@ export function matchVacant(rows: readonly PlotRow[], filters: VacantFilters): V
   return { rows: matches, facingCounts };
 }
 
-/** The sectors that these rows are in, in natural order. Sectors of one name count as one. */
-export function sectorCounts(rows: readonly PlotRow[]): { name: string; count: number }[] {
+/** The sectors of `stock` in natural order, each with its number of `matches`. Sectors of one name are one. */
+export function sectorCounts(
+  stock: readonly PlotRow[],
+  matches: readonly PlotRow[],
+): { name: string; count: number }[] {
   const sectors = new Map<string, { name: string; count: number }>();
-  for (const { sectorKey, sectorName } of rows) {
-    const sector = sectors.get(sectorKey) ?? { name: sectorName, count: 0 };
-    sector.count += 1;
-    sectors.set(sectorKey, sector);
+  for (const { sectorKey, sectorName } of stock) {
+    if (!sectors.has(sectorKey)) sectors.set(sectorKey, { name: sectorName, count: 0 });
+  }
+  for (const { sectorKey } of matches) {
+    const sector = sectors.get(sectorKey);
+    if (sector) sector.count += 1;
   }
   return sortNaturally([...sectors.values()], ({ name }) => name);
 }

@@ -6,11 +6,13 @@ import { DMSans_700Bold } from '@expo-google-fonts/dm-sans/700Bold';
 import { useFonts } from 'expo-font';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { AccountScope } from '@/components/shell/AccountScope';
 import { ToastHost } from '@/components/ui/ToastHost';
+import { startOver } from '@/lib/navigation';
+import { GUEST } from '@/lib/storage/shelf';
 import { watchDevice } from '@/lib/sync/device-signals';
 import { resume, useIdentity } from '@/store/identity';
 
@@ -24,6 +26,7 @@ export default function RootLayout(): ReactNode {
     DMSans_700Bold,
   });
   const owner = useIdentity(({ account }) => account?.owner);
+  const shownOwner = useRef<string>(undefined);
   const ready = owner !== undefined && (fontsLoaded || fontError !== null);
 
   useEffect(() => {
@@ -31,8 +34,12 @@ export default function RootLayout(): ReactNode {
     return watchDevice();
   }, []);
   useEffect(() => {
-    if (ready) hide();
-  }, [ready]);
+    if (!ready) return;
+    // The first account keeps the screen that a link asked for.
+    if (shownOwner.current === undefined) hide();
+    else if (shownOwner.current !== owner) startOver(owner === GUEST ? '/welcome' : '/');
+    shownOwner.current = owner;
+  }, [ready, owner]);
 
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>

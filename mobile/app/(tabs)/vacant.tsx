@@ -40,15 +40,7 @@ export default function VacantScreen(): ReactNode {
         }
         action={<RefreshButton refreshing={refreshing} onPress={refresh} />}
       >
-        <FilterChips
-          ventures={plots.list?.ventures}
-          stock={plots.stock}
-          ventureId={query.ventureId}
-          sector={query.sector}
-          minArea={query.minArea}
-          maxArea={query.maxArea}
-          onChange={change}
-        />
+        <FilterChips ventures={plots.list?.ventures} stock={plots.stock} query={query} onChange={change} />
         <FacingTiles counts={matches.facingCounts} chosen={query.facings} onToggle={toggleFacing} />
       </TabHeader>
       <StaleBanner freshness={freshness} subject="plots" onRetry={refresh} retrying={refreshing} />

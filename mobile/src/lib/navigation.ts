@@ -1,5 +1,5 @@
 import type { MediaKind } from '@plot/domain';
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 
 /** A screen opened by a link has nothing behind it. */
 export function goBack(): void {
@@ -12,10 +12,14 @@ export function openVenture(id: string): void {
 }
 
 /** The Vacant plots tab, with these filters and no others. */
-export function openVacant(venture: string, sector?: string): void {
-  const href = { pathname: '/vacant', params: sector ? { venture, sector } : { venture } } as const;
-  if (router.canDismiss()) router.dismissTo(href);
-  else router.navigate(href);
+export function vacantHref(venture: string, sector?: string): Href {
+  return { pathname: '/vacant', params: sector ? { venture, sector } : { venture } };
+}
+
+/** Leaves nothing of the last account to go back to. */
+export function startOver(href: Href): void {
+  if (router.canDismiss()) router.dismissAll();
+  router.replace(href);
 }
 
 export function openUpload(venture: string | undefined, kind?: MediaKind): void {

@@ -7,16 +7,16 @@ import { OptionRow } from '@/components/ui/Rows';
 import { words } from '@/i18n';
 
 interface AreaChooserProps {
-  stock: readonly PlotRow[];
+  rows: readonly PlotRow[];
   min: number | undefined;
   max: number | undefined;
   onChoose: (min?: number, max?: number) => void;
 }
 
 /** One tap for "near 200 square yards", or any range typed in. */
-export function AreaChooser({ stock, min, max, onChoose }: AreaChooserProps): ReactNode {
+export function AreaChooser({ rows, min, max, onChoose }: AreaChooserProps): ReactNode {
   const [typed, setTyped] = useState({ from: String(min ?? ''), to: String(max ?? '') });
-  const [bands] = useState(() => areaBands(stock));
+  const [bands] = useState(() => areaBands(rows));
   const [from, to] = [typed.from, typed.to].map((text) =>
     text.trim() ? (readArea(text) ?? NaN) : undefined,
   );

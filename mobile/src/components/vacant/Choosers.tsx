@@ -20,18 +20,19 @@ export function VentureChooser({
   return <OptionList anyLabel={words.vacant.allVentures} options={options} {...choice} />;
 }
 
-export function SectorChooser({
-  stock,
-  chosen = '',
-  onChoose,
-}: ChooserProps & { stock: readonly PlotRow[] }): ReactNode {
-  const options = sectorCounts(stock).map(({ name, count }) => ({
+interface SectorChooserProps extends ChooserProps {
+  stock: readonly PlotRow[];
+  matches: readonly PlotRow[];
+}
+
+export function SectorChooser({ stock, matches, chosen, onChoose }: SectorChooserProps): ReactNode {
+  const sectors = sectorCounts(stock, matches);
+  const options = sectors.map(({ name, count }) => ({
     value: name,
     label: formatSector(name),
     detail: words.vacant.vacantCount(count),
   }));
-  const current =
-    options.find(({ value }) => sameKey(value) === sameKey(chosen))?.value ?? (chosen || undefined);
+  const current = chosen && (sectors.find(({ name }) => sameKey(name) === sameKey(chosen))?.name ?? chosen);
   return (
     <OptionList anyLabel={words.vacant.allSectors} options={options} chosen={current} onChoose={onChoose} />
   );

@@ -1,5 +1,5 @@
-import { formatAreaRange, formatSector, type PlotRow, type Venture } from '@plot/domain';
-import { memo, useState } from 'react';
+import { formatAreaRange, formatSector, matchVacant, type PlotRow, type Venture } from '@plot/domain';
+import { useState, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { FilterChip } from '@/components/ui/Chip';
 import { Sheet } from '@/components/ui/Sheet';
@@ -10,18 +10,14 @@ import { SectorChooser, VentureChooser } from './Choosers';
 
 type Filter = 'venture' | 'sector' | 'area';
 
-interface FilterChipsProps extends Pick<VacantQuery, 'ventureId' | 'sector' | 'minArea' | 'maxArea'> {
+interface FilterChipsProps {
+  query: VacantQuery;
   ventures: readonly Venture[] | undefined;
   stock: readonly PlotRow[];
   onChange: (change: Partial<VacantQuery>) => void;
 }
 
-export const FilterChips = memo(function FilterChips({
-  ventures = [],
-  stock,
-  onChange,
-  ...query
-}: FilterChipsProps) {
+export function FilterChips({ query, ventures = [], stock, onChange }: FilterChipsProps): ReactNode {
   const [open, setOpen] = useState<Filter>();
   const choose = (change: Partial<VacantQuery>): void => {
     setOpen(undefined);
@@ -32,6 +28,9 @@ export const FilterChips = memo(function FilterChips({
     choose(ventureId === query.ventureId ? {} : { ventureId, sector: undefined });
   const chooseSector = (sector?: string): void => choose({ sector });
   const chooseArea = (minArea?: number, maxArea?: number): void => choose({ minArea, maxArea });
+  // Each choice shows how many plots it would give under the other filters.
+  const matchesWithout = (lifted: Partial<VacantQuery>): PlotRow[] =>
+    matchVacant(stock, { ...query, ...lifted }).rows;
 
   const ventureName =
     query.ventureId &&
@@ -63,12 +62,24 @@ export const FilterChips = memo(function FilterChips({
           {open === 'venture' && (
             <VentureChooser ventures={ventures} chosen={query.ventureId} onChoose={chooseVenture} />
           )}
-          {open === 'sector' && <SectorChooser stock={stock} chosen={query.sector} onChoose={chooseSector} />}
+          {open === 'sector' && (
+            <SectorChooser
+              stock={stock}
+              matches={matchesWithout({ sector: undefined })}
+              chosen={query.sector}
+              onChoose={chooseSector}
+            />
+          )}
           {open === 'area' && (
-            <AreaChooser stock={stock} min={query.minArea} max={query.maxArea} onChoose={chooseArea} />
+            <AreaChooser
+              rows={matchesWithout({ minArea: undefined, maxArea: undefined })}
+              min={query.minArea}
+              max={query.maxArea}
+              onChoose={chooseArea}
+            />
           )}
         </Sheet>
       )}
     </ScrollView>
   );
-});
+}

@@ -16,7 +16,7 @@ import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
 import { useVentureShare } from '@/hooks/useVentureShare';
 import { words } from '@/i18n';
-import { openVacant } from '@/lib/navigation';
+import { vacantHref } from '@/lib/navigation';
 import { openOutside } from '@/lib/outside';
 
 export function VentureActions({ venture }: { venture: Venture }): ReactNode {
@@ -28,7 +28,7 @@ export function VentureActions({ venture }: { venture: Venture }): ReactNode {
 
   const tiles: [label: string, glyph: Glyph, onPress: () => void][] = [
     [words.layout.title, MapIcon, () => router.push({ pathname: '/venture/[id]/layout', params: { id } })],
-    [words.vacant.title, LandPlot, () => openVacant(id)],
+    [words.vacant.title, LandPlot, () => router.dismissTo(vacantHref(id))],
     [words.venture.navigate, Navigation, () => void openOutside(directionsUrl(venture))],
     [words.media.kind.brochure, FileText, openMedia('brochure')],
     [words.media.tabs.video, CirclePlay, openMedia('video')],

@@ -1,4 +1,5 @@
 import { formatNumber, layoutSummary, type Venture } from '@plot/domain';
+import { router } from 'expo-router';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -6,7 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Tap } from '@/components/ui/Tap';
 import { Text, type Tone } from '@/components/ui/Text';
 import { words } from '@/i18n';
-import { openVacant, openVenture } from '@/lib/navigation';
+import { openVenture, vacantHref } from '@/lib/navigation';
 import { AvailabilityBar } from './AvailabilityBar';
 import { Cover } from './Cover';
 import { Location } from './Location';
@@ -61,7 +62,7 @@ export const VentureCard = memo(function VentureCard({ venture }: { venture: Ven
         {availablePlots > 0 && (
           <Tap
             aria-label={words.ventures.vacantIn(name)}
-            onPress={() => openVacant(id)}
+            onPress={() => router.navigate(vacantHref(id))}
             className="min-h-11 justify-center"
           >
             <View className="flex-row items-center gap-1 rounded-full bg-wash px-3 py-2">

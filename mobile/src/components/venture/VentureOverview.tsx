@@ -1,4 +1,5 @@
 import { COUNT_FIELDS, layoutSummary, STATUS_NAMES, STATUSES } from '@plot/domain';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { STATUS_LOOK } from '@/components/plot/StatusPill';
@@ -7,7 +8,7 @@ import { Section } from '@/components/ui/Section';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
 import { words } from '@/i18n';
-import { openVacant } from '@/lib/navigation';
+import { vacantHref } from '@/lib/navigation';
 import type { PlotCopy } from '@/lib/sync/plot-copy';
 import { Cover } from './Cover';
 import { Location } from './Location';
@@ -25,7 +26,7 @@ function SectorChips({ copy }: { copy: PlotCopy }): ReactNode {
         <Tap
           key={id}
           aria-label={words.venture.sectorChip(name, vacant.get(id) ?? 0)}
-          onPress={() => openVacant(ventureId, name)}
+          onPress={() => router.dismissTo(vacantHref(ventureId, name))}
           className="min-h-11 justify-center"
         >
           <View className="rounded-full bg-wash px-3.5 py-2">
