@@ -29,7 +29,7 @@ export function buildServer() {
     rmSync(join(ROOT, 'server/dist'), { recursive: true, force: true });
     await build({
       absWorkingDir: ROOT,
-      entryPoints: ['server/src/cli/main.ts'],
+      entryPoints: { main: 'server/src/cli/main.ts', child: 'server/src/jobs/child.ts' },
       outdir: 'server/dist',
       external: Object.keys(dependencies),
       bundle: true,

@@ -11,6 +11,7 @@ import { parseBodies } from './http/bodies';
 import { sendError } from './http/errors';
 import { describeApi } from './http/openapi';
 import { firstSegment, serveWebBuild } from './http/web';
+import { IN_THIS_PROCESS, type Jobs } from './jobs/jobs';
 import { mediaRoutes } from './media/routes';
 import { serveViewerFiles } from './media/viewer';
 import { plotRoutes } from './plots/routes';
@@ -28,10 +29,12 @@ export interface AppOptions {
   webRoot?: string;
   publicUrl?: string;
   trustProxy?: string[];
+  jobs?: Jobs;
 }
 
-async function addApi(api: Api, store: Store, publicUrl: string | null): Promise<void> {
+async function addApi(api: Api, store: Store, options: AppOptions): Promise<void> {
   const { db } = store;
+  const { publicUrl = null, jobs = IN_THIS_PROCESS } = options;
   const answers = new AnswerCache();
   api.addHook('onRequest', (_request, reply, done) => {
     reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
@@ -52,17 +55,15 @@ async function addApi(api: Api, store: Store, publicUrl: string | null): Promise
   associateRoutes(api, db);
   ventureRoutes(api, store, answers);
   sectorRoutes(api, db);
-  plotRoutes(api, db, answers);
+  plotRoutes(api, db, answers, jobs);
   companyRoutes(api, db);
   shareRoutes(api, db);
-  await api.register((scope: Api) => mediaRoutes(scope, store));
+  await api.register((scope: Api) => mediaRoutes(scope, store, jobs));
 }
 
 /** The whole server, not yet listening. The caller owns the store, and closes it after the app. */
-export function buildApp(
-  store: Store,
-  { webRoot, publicUrl, trustProxy = [] }: AppOptions = {},
-): FastifyInstance {
+export function buildApp(store: Store, options: AppOptions = {}): FastifyInstance {
+  const { webRoot, trustProxy = [] } = options;
   const app = Fastify({
     bodyLimit: 256 * 1024,
     requestTimeout: 10 * MINUTE,
@@ -84,7 +85,7 @@ export function buildApp(
     exposedHeaders: 'ETag',
     maxAge: 7200,
   });
-  void app.register((api: Api) => addApi(api, store, publicUrl ?? null));
+  void app.register((api: Api) => addApi(api, store, options));
   void app.register(serveViewerFiles);
   if (webRoot) void app.register((web) => serveWebBuild(web, webRoot, apiSegments));
   else {

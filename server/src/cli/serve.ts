@@ -4,6 +4,7 @@ import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import { buildApp } from '../app';
 import type { Database } from '../db/tables';
+import { IN_CHILD_PROCESSES } from '../jobs/in-children';
 import { WEB_BUILD_DIR } from '../paths';
 import { Refusal } from '../refusal';
 import type { Settings } from '../settings';
@@ -57,7 +58,7 @@ export async function serve(settings: Settings, isDemo: boolean): Promise<void> 
     ? demo.openDemoStore(settings.demoDir)
     : openStore(settings.dataDir, settings.database));
   const webRoot = existsSync(join(WEB_BUILD_DIR, 'index.html')) ? WEB_BUILD_DIR : undefined;
-  const app = buildApp(store, { ...settings, webRoot });
+  const app = buildApp(store, { ...settings, webRoot, jobs: IN_CHILD_PROCESSES });
   try {
     await addFirstEmployee(store.db, settings.admin);
     const told = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));

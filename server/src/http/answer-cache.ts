@@ -1,5 +1,6 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { LRUCache } from 'lru-cache';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 import { audienceOf, type Audience } from './access';
@@ -39,11 +40,12 @@ export class AnswerCache {
     maxSize: MAX_BYTES,
     sizeCalculation: ({ body }) => body.length + 200,
   });
+  #asking = new Map<string, Promise<string>>();
   #building = new Map<string, Promise<Answer>>();
 
   async send(request: FastifyRequest, reply: FastifyReply, data: Versioned): Promise<void> {
     const audience = audienceOf(request);
-    const version = await data.version(audience);
+    const version = await this.#versionOf(data, audience);
     const tag = tagOf(audience, version);
     if (request.headers['if-none-match']?.includes(tag)) {
       return void reply.code(304).header('etag', `W/${tag}`).send();
@@ -59,6 +61,20 @@ export class AnswerCache {
       .header('etag', `W/${tagOf(audience, answer.version)}`)
       .header('content-type', 'application/json; charset=utf-8')
       .send(answer.body);
+  }
+
+  /** Requests that arrive together share one look at the version. It is taken after they have all arrived. */
+  #versionOf(data: Versioned, audience: Audience): Promise<string> {
+    const key = `${data.key} ${audience}`;
+    let asking = this.#asking.get(key);
+    if (!asking) {
+      asking = nextTurn().then(() => {
+        this.#asking.delete(key);
+        return data.version(audience);
+      });
+      this.#asking.set(key, asking);
+    }
+    return asking;
   }
 
   /** Requests that saw the same version share one build. It began after that version, so it is no older. */

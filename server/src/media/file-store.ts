@@ -17,6 +17,11 @@ export function fileNameOf(storageKey: string, size: Rendition): string {
   return size === 'small' ? `${storageKey}.small` : storageKey;
 }
 
+/** Where an upload's bytes wait in their scratch folder. */
+export function uploadPath(folder: string): string {
+  return join(folder, 'upload');
+}
+
 /** The files that a media item owns: two for an image, one for a PDF, none for a video. */
 export function fileNamesOf(media: Stored): string[] {
   const { storageKey } = media;

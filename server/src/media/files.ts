@@ -1,10 +1,11 @@
 import { KIND_FILES, LIMITS, REFUSALS, type FileClass, type Media, type MediaKind } from '@plot/domain';
 import { fileTypeFromFile } from 'file-type';
-import { rename, stat, writeFile } from 'node:fs/promises';
+import { rename, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { newId } from '../ids';
+import type { Jobs } from '../jobs/jobs';
 import { Refusal } from '../refusal';
-import { fileNameOf } from './file-store';
+import { uploadPath } from './file-store';
 
 const CLASS_OF_TYPE: Record<string, FileClass> = {
   'application/pdf': 'pdf',
@@ -19,11 +20,6 @@ const CLASSES = {
 };
 
 export const MAX_FILE_BYTES = Math.max(LIMITS.pdfBytes, LIMITS.imageBytes);
-
-/** Where an upload's bytes wait in their scratch folder. */
-export function uploadPath(folder: string): string {
-  return join(folder, 'upload');
-}
 
 /** Judges an upload by its content, whatever its name or its declared type. */
 export async function checkUpload(folder: string, kind?: MediaKind): Promise<{ mime: string; ext: string }> {
@@ -46,17 +42,12 @@ export async function checkUpload(folder: string, kind?: MediaKind): Promise<{ m
 export async function prepareFiles(
   folder: string,
   kind: MediaKind,
+  jobs: Jobs,
 ): Promise<Pick<Media, 'storageKey' | 'mimeType' | 'sizeBytes'>> {
   const { mime, ext } = await checkUpload(folder, kind);
   // Lower case, since some disks take "a" and "A" for the same name.
   const storageKey = `${newId()}${newId()}.${ext}`.toLowerCase();
   if (CLASS_OF_TYPE[mime] === 'pdf') await rename(uploadPath(folder), join(folder, storageKey));
-  else {
-    const { renditionsOf } = await import('./images');
-    const renditions = await renditionsOf(uploadPath(folder));
-    for (const size of ['small', 'large'] as const) {
-      await writeFile(join(folder, fileNameOf(storageKey, size)), renditions[size]);
-    }
-  }
+  else await jobs.renderImage(folder, storageKey);
   return { storageKey, mimeType: mime, sizeBytes: (await stat(join(folder, storageKey))).size };
 }

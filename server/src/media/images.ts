@@ -1,11 +1,12 @@
 import { LIMITS, RENDITIONS, type Rendition } from '@plot/domain';
-import pLimit from 'p-limit';
+import { writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import sharp, { type Sharp } from 'sharp';
 import { Refusal } from '../refusal';
+import { fileNameOf, uploadPath } from './file-store';
 
-// One image at a time, with nothing cached, bounds the memory that uploads take.
+// Its cache would hold the upload open after it has been read.
 sharp.cache(false);
-const inTurn = pLimit(1);
 
 function fit(image: Sharp, size: Rendition): Sharp {
   const side = RENDITIONS[size];
@@ -30,15 +31,17 @@ async function render(path: string): Promise<Record<Rendition, Buffer>> {
 }
 
 /**
- * An image upright and without metadata, so without the place where it was taken. The large rendition keeps
- * the format, and the small one is WebP.
+ * Writes the renditions of an uploaded image beside it: upright and without metadata, so without the place
+ * where it was taken. The large one keeps the format, and the small one is WebP.
  */
-export function renditionsOf(path: string): Promise<Record<Rendition, Buffer>> {
-  return inTurn(render, path).catch((error: unknown) => {
+export async function renderImage(folder: string, storageKey: string): Promise<void> {
+  const renditions = await render(uploadPath(folder)).catch((error: unknown) => {
     if (error instanceof Refusal) throw error;
     throw new Refusal(
       'unsupported_type',
       'That image is damaged and cannot be opened. Save it again, or choose another.',
     );
   });
+  for (const size of ['small', 'large'] as const)
+    await writeFile(join(folder, fileNameOf(storageKey, size)), renditions[size]);
 }

@@ -4,6 +4,7 @@ import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { allow, audienceOf, EMPLOYEES, EVERYONE } from '../http/access';
 import { byId, noContent, type Api } from '../http/api';
+import type { Jobs } from '../jobs/jobs';
 import type { Store } from '../store';
 import { sendMediaFile } from './download';
 import { linkTo } from './links';
@@ -16,7 +17,7 @@ const fileQuery = linkQuery.extend({
   size: z.enum(['small', 'large'], 'Size must be small or large').default('large'),
 });
 
-export async function mediaRoutes(api: Api, store: Store): Promise<void> {
+export async function mediaRoutes(api: Api, store: Store, jobs: Jobs): Promise<void> {
   const { db, files } = store;
   const config = allow(EMPLOYEES);
   const linked = allow(EVERYONE, { takesLink: true });
@@ -42,7 +43,7 @@ export async function mediaRoutes(api: Api, store: Store): Promise<void> {
         response: { 201: mediaSchema },
       },
     },
-    async (request, reply) => reply.code(201).send(await receiveUpload(store, request)),
+    async (request, reply) => reply.code(201).send(await receiveUpload(store, jobs, request)),
   );
 
   api.patch(

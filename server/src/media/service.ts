@@ -2,6 +2,7 @@ import type { Media, MediaCreate, MediaKind, MediaQuery } from '@plot/domain';
 import type { Database, Sql } from '../db/tables';
 import type { Audience } from '../http/access';
 import { newId } from '../ids';
+import type { Jobs } from '../jobs/jobs';
 import { found, invalid, notFound } from '../refusal';
 import type { Store } from '../store';
 import { now } from '../time';
@@ -51,7 +52,12 @@ function changeMedia<T>(db: Database, ventureId: string | null, work: (tx: Sql) 
 }
 
 /** `folder` is a scratch folder that holds the upload. A video has none. */
-export async function addMedia({ db, files }: Store, input: MediaCreate, folder?: string): Promise<Media> {
+export async function addMedia(
+  { db, files }: Store,
+  jobs: Jobs,
+  input: MediaCreate,
+  folder?: string,
+): Promise<Media> {
   const { kind, title, ventureId = null, videoId = null } = input;
   const pictureField = PICTURE_FIELDS[kind];
   if (pictureField && !ventureId) throw invalid(`Choose the venture that this ${kind} is for`, 'ventureId');
@@ -60,7 +66,7 @@ export async function addMedia({ db, files }: Store, input: MediaCreate, folder?
   } else if (!folder || videoId) throw invalid('Choose a file to upload', 'file');
 
   const file = folder
-    ? await prepareFiles(folder, kind)
+    ? await prepareFiles(folder, kind, jobs)
     : { storageKey: null, mimeType: null, sizeBytes: null };
   const record = (): Promise<Media> =>
     changeMedia(db, ventureId, async (tx) => {

@@ -2,9 +2,11 @@ import { mediaCreateSchema, type Media } from '@plot/domain';
 import type { FastifyRequest } from 'fastify';
 import { open } from 'node:fs/promises';
 import type { Readable } from 'node:stream';
+import type { Jobs } from '../jobs/jobs';
 import { checked, Refusal } from '../refusal';
 import type { Store } from '../store';
-import { checkUpload, MAX_FILE_BYTES, uploadPath } from './files';
+import { uploadPath } from './file-store';
+import { checkUpload, MAX_FILE_BYTES } from './files';
 import { addMedia } from './service';
 
 // The parser drops what is past its limit, so it must let through enough to see that the file is too large.
@@ -54,10 +56,10 @@ async function readForm(
 }
 
 /** Stores the media item in a multipart request. A refused or broken upload leaves no file. */
-export function receiveUpload(store: Store, request: FastifyRequest): Promise<Media> {
+export function receiveUpload(store: Store, jobs: Jobs, request: FastifyRequest): Promise<Media> {
   if (!request.isMultipart()) throw new Refusal('unsupported_type', 'Send media as a multipart form');
   return store.files.withScratch(async (folder) => {
     const { fields, hasFile } = await readForm(request, folder);
-    return addMedia(store, checked(mediaCreateSchema, fields), hasFile ? folder : undefined);
+    return addMedia(store, jobs, checked(mediaCreateSchema, fields), hasFile ? folder : undefined);
   });
 }

@@ -16,11 +16,12 @@ import type { Database } from '../db/tables';
 import { allow, EMPLOYEES, EVERYONE, userOf } from '../http/access';
 import type { AnswerCache } from '../http/answer-cache';
 import { byId, noContent, type Api } from '../http/api';
+import type { Jobs } from '../jobs/jobs';
 import { importPlots } from './import';
 import { plotList } from './list';
 import { createPlot, deletePlot, editPlot, movePlot } from './service';
 
-export function plotRoutes(api: Api, db: Database, answers: AnswerCache): void {
+export function plotRoutes(api: Api, db: Database, answers: AnswerCache, jobs: Jobs): void {
   const config = allow(EMPLOYEES);
 
   api.get(
@@ -44,7 +45,7 @@ export function plotRoutes(api: Api, db: Database, answers: AnswerCache): void {
         response: { 200: pasteSummarySchema, 422: pasteRefusalSchema },
       },
     },
-    (request) => importPlots(db, userOf(request), request.params.id, request.body),
+    (request) => importPlots(db, jobs, userOf(request), request.params.id, request.body),
   );
 
   api.post(

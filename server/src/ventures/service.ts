@@ -11,6 +11,7 @@ import {
   type VentureCreate,
   type VenturePatch,
 } from '@plot/domain';
+import { inBatches } from '../db/batches';
 import { flag, type Database, type Sql, type VentureRow } from '../db/tables';
 import type { Audience } from '../http/access';
 import type { Versioned } from '../http/answer-cache';
@@ -111,7 +112,9 @@ export async function deleteVenture({ db, files }: Store, id: string, typedName:
     if (!confirmsName(typedName, venture.name)) {
       throw invalid("Type the venture's name to delete it", 'confirmName');
     }
-    await tx.deleteFrom('plots').where('ventureId', '=', id).execute();
+    const plots = await tx.selectFrom('plots').select('id').where('ventureId', '=', id).execute();
+    for await (const ids of inBatches(plots.map((plot) => plot.id)))
+      await tx.deleteFrom('plots').where('id', 'in', ids).execute();
     await tx.deleteFrom('sectors').where('ventureId', '=', id).execute();
     const removed = await tx.deleteFrom('media').where('ventureId', '=', id).returningAll().execute();
     await tx.deleteFrom('ventures').where('id', '=', id).execute();

@@ -1,0 +1,20 @@
+// The program of a child process: it does one job, sends the outcome and ends.
+import { IN_THIS_PROCESS, type Jobs } from './jobs';
+
+export interface Order {
+  job: keyof Jobs;
+  args: unknown[];
+}
+
+export interface Outcome {
+  result?: unknown;
+  error?: { code?: string; message: string };
+}
+
+process.once('message', async ({ job, args }: Order) => {
+  const outcome: Outcome = await Reflect.apply(IN_THIS_PROCESS[job], undefined, args).then(
+    (result: unknown) => ({ result }),
+    ({ code, message }: NodeJS.ErrnoException) => ({ error: { code, message } }),
+  );
+  process.send?.(outcome, () => process.exit());
+});
