@@ -36,6 +36,19 @@ test('latency holds the answer back after the work is done', async () => {
   expect(answered).not.toHaveBeenCalled();
 });
 
+test('latency leaves each kind of answer whole', async () => {
+  const { switches, employee } = await start();
+  const { venture } = await employee.addVenture();
+  const { id } = await employee.addMedia({ kind: 'brochure' }, pdfOf());
+  switches.latencyMs = 20;
+  const list = await employee.get('/ventures');
+  expect(list.body).toMatchObject([{ id: venture.id }]);
+  expect((await employee.get('/ventures', { 'if-none-match': list.headers.get('etag') })).status).toBe(304);
+  expect((await employee.get(`/media/${id}/file`)).bytes).toEqual(pdfOf());
+  expect((await employee.get('/ventures/nothing')).body.code).toBe('not_found');
+  expect((await employee.delete(`/media/${id}`)).status).toBe(204);
+});
+
 test('401 meets any token, and leaves guests alone', async () => {
   const { switches, employee, guest } = await start();
   switches.unauthenticated = true;

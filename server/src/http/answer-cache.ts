@@ -38,17 +38,18 @@ function tagOf(audience: Audience, version: string): string {
 export class AnswerCache {
   #kept = new LRUCache<string, Answer>({
     maxSize: MAX_BYTES,
-    sizeCalculation: ({ body }) => body.length + 200,
+    // A small body holds on to the whole block that it was cut from.
+    sizeCalculation: ({ body }) => body.buffer.byteLength,
   });
   #asking = new Map<string, Promise<string>>();
   #building = new Map<string, Promise<Answer>>();
 
-  async send(request: FastifyRequest, reply: FastifyReply, data: Versioned): Promise<void> {
+  async send(request: FastifyRequest, reply: FastifyReply, data: Versioned): Promise<FastifyReply> {
     const audience = audienceOf(request);
     const version = await this.#versionOf(data, audience);
     const tag = tagOf(audience, version);
     if (request.headers['if-none-match']?.includes(tag)) {
-      return void reply.code(304).header('etag', `W/${tag}`).send();
+      return reply.code(304).header('etag', `W/${tag}`).send();
     }
 
     const gzipped = acceptsGzip(request);
@@ -57,7 +58,7 @@ export class AnswerCache {
     if (answer?.version !== version)
       answer = await this.#build(key, version, gzipped, () => data.answer(audience));
     if (gzipped) reply.header('content-encoding', 'gzip');
-    void reply
+    return reply
       .header('etag', `W/${tagOf(audience, answer.version)}`)
       .header('content-type', 'application/json; charset=utf-8')
       .send(answer.body);
