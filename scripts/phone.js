@@ -4,7 +4,7 @@ import { spawn } from 'node:child_process';
 import { networkInterfaces } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { build, COMMAND } from './setup.js';
+import { build, COMMAND, EXPO } from './setup.js';
 import { ROOT, TOOL_ENV } from './steps.js';
 
 /** This machine's address on the local network. Home and office ranges come before those of VPNs. */
@@ -41,8 +41,8 @@ server.stdout.on('data', (text) => {
   if (!String(text).includes('is running at')) return;
   console.log(`The phone will call ${url}. Set EXPO_PUBLIC_API_URL if it should use another address.`);
   const expo = spawn(process.execPath, [fileURLToPath(import.meta.resolve('expo/bin/cli')), 'start'], {
-    cwd: join(ROOT, 'mobile'),
-    env: { ...TOOL_ENV, EXPO_PUBLIC_API_URL: url },
+    cwd: join(ROOT, EXPO.cwd),
+    env: { ...TOOL_ENV, ...EXPO.env, EXPO_PUBLIC_API_URL: url },
     stdio: 'inherit',
   });
   children.push(stopWith(expo));
