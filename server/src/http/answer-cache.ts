@@ -44,12 +44,13 @@ export class AnswerCache {
   #asking = new Map<string, Promise<string>>();
   #building = new Map<string, Promise<Answer>>();
 
-  async send(request: FastifyRequest, reply: FastifyReply, data: Versioned): Promise<FastifyReply> {
+  async send(request: FastifyRequest, reply: FastifyReply, data: Versioned): Promise<void> {
     const audience = audienceOf(request);
     const version = await this.#versionOf(data, audience);
     const tag = tagOf(audience, version);
     if (request.headers['if-none-match']?.includes(tag)) {
-      return reply.code(304).header('etag', `W/${tag}`).send();
+      await reply.code(304).header('etag', `W/${tag}`).send();
+      return;
     }
 
     const gzipped = acceptsGzip(request);
@@ -58,7 +59,7 @@ export class AnswerCache {
     if (answer?.version !== version)
       answer = await this.#build(key, version, gzipped, () => data.answer(audience));
     if (gzipped) reply.header('content-encoding', 'gzip');
-    return reply
+    await reply
       .header('etag', `W/${tagOf(audience, answer.version)}`)
       .header('content-type', 'application/json; charset=utf-8')
       .send(answer.body);

@@ -21,8 +21,8 @@ function findPrograms() {
 /** PostgreSQL refuses to run as root. */
 function account() {
   if (process.getuid?.() !== 0) return undefined;
-  const [uid, gid] = ['-u', '-g'].map((which) => Number(execFileSync('id', [which, 'nobody'])));
-  return { uid, gid };
+  const id = (which: string) => Number(execFileSync('id', [which, 'nobody']));
+  return { uid: id('-u'), gid: id('-g') };
 }
 
 export async function freePort() {
