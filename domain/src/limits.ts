@@ -12,3 +12,8 @@ export const LIMITS = {
 } as const;
 
 export const PAGE_SIZE = 50;
+
+/** What a list shows once it has been scrolled to this many pages. */
+export function firstPages<T>(items: readonly T[], pages: number): T[] {
+  return items.slice(0, pages * PAGE_SIZE);
+}

@@ -36,16 +36,17 @@ export const mediaSchema = z.object({
 });
 export type Media = z.infer<typeof mediaSchema>;
 
+const VIDEO_ID = /^[\w-]{11}$/;
 const VIDEO_LINK =
-  /^(?:(?:https?:\/\/)?(?:[\w-]+\.)?(?:youtu\.be\/|youtube(?:-nocookie)?\.com\/(?:(?:embed|shorts|live|v)\/|watch\/?\?(?:[^#]*&)?v=)))?([\w-]{11})(?:[?&#/].*)?$/i;
+  /^(?:https?:\/\/)?(?:[\w-]+\.)?(?:youtu\.be\/|youtube(?:-nocookie)?\.com\/(?:(?:embed|shorts|live|v)\/|watch\/?\?(?:[^#]*&)?v=))([\w-]{11})(?:[?&#/].*)?$/i;
 
 /** A YouTube video id, given as itself or inside a link. */
 export const videoIdSchema = z
   .string({ error: 'Paste a YouTube link or video id' })
   .trim()
   .max(500, 'Paste a YouTube link or video id')
-  .regex(VIDEO_LINK, 'Paste a YouTube link or video id')
-  .overwrite((text) => VIDEO_LINK.exec(text)?.[1] ?? text);
+  .overwrite((text) => VIDEO_LINK.exec(text)?.[1] ?? text)
+  .regex(VIDEO_ID, 'Paste a YouTube link or video id');
 
 /** The text fields of an upload. */
 export const mediaCreateSchema = z.object({
