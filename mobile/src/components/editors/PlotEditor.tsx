@@ -82,7 +82,7 @@ export function PlotEditor({ ventureId, sectors, plot }: PlotEditorProps): React
         icon={Plus}
         label={words.editor.addSector}
         onPress={open('/office/sector')}
-        className="-my-3 -ml-3.5 self-start"
+        className="-my-3 -ml-3 self-start"
       />
       <FormChoices form={form} name="facing" label={words.field.facing} options={optionsOf(FACING_NAMES)} />
       <FormField form={form} name="areaSqYd" label={words.field.areaSqYd} inputMode="decimal" />

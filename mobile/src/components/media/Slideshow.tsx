@@ -1,4 +1,5 @@
 import type { Media } from '@plot/domain';
+import { StatusBar } from 'expo-status-bar';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
@@ -36,6 +37,7 @@ export function Slideshow({ pictures, start, onClose }: SlideshowProps): ReactNo
       aria-label={words.media.tabs.gallery}
     >
       <View className="flex-1 bg-black">
+        <StatusBar style="light" />
         <FlatList
           ref={pages}
           testID="slideshow"

@@ -34,7 +34,9 @@ export function PastePreview({ summary }: { summary: PasteSummary }): ReactNode 
           facts={[
             [
               words.paste.columnsRead,
-              usedColumns.map(({ field, header }) => `${header} → ${field}`).join('\n'),
+              usedColumns
+                .map(({ field, header }) => `${header} → ${field.replace(/[A-Z]/, ' $&').toLowerCase()}`)
+                .join('\n'),
             ],
             [words.paste.columnsUnused, unusedColumns.join(', ')],
             [words.paste.newSectors, newSectors.join(', ')],

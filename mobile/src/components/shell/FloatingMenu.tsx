@@ -54,6 +54,8 @@ function Overlay({ onClose }: { onClose: () => void }): ReactNode {
     <View
       role="dialog"
       aria-modal
+      accessibilityViewIsModal
+      onAccessibilityEscape={onClose}
       aria-label={words.common.menu}
       className="absolute inset-0 items-end justify-end gap-3 px-4"
       style={{ paddingBottom: bottom + 68 }}

@@ -40,7 +40,7 @@ export function Page({
           {actions}
         </View>
       </View>
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={{ flex: 1 }}>
         <View className="flex-1" style={{ marginBottom: footer ? 0 : bottom }}>
           {scroll ? (
             <ScrollView

@@ -48,7 +48,7 @@ export function Button({
       onPress={onPress}
       disabled={off}
       aria-label={spoken}
-      className={`min-h-[46px] flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 py-1.5 ${box} ${off ? 'opacity-50' : ''} ${className}`}
+      className={`min-h-[46px] flex-row items-center justify-center gap-1.5 rounded-full border px-3 py-1.5 ${box} ${off ? 'opacity-50' : ''} ${className}`}
     >
       {slow ? (
         <ActivityIndicator size={16} color={colour} aria-label={words.common.working} />

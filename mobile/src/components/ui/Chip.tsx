@@ -38,23 +38,25 @@ interface FilterChipProps {
   value: string | undefined;
   onOpen: () => void;
   onClear: () => void;
+  /** Cuts its value short when the row has no room. */
+  yields: boolean;
 }
 
 /** Opens a sheet of choices. Once set, it shows its value and an × that clears it. */
-export function FilterChip({ name, value, onOpen, onClear }: FilterChipProps): ReactNode {
+export function FilterChip({ name, value, onOpen, onClear, yields }: FilterChipProps): ReactNode {
   return (
-    <View className={pill(Boolean(value))}>
+    <View className={`${pill(Boolean(value))} max-w-full ${yields ? 'shrink' : ''}`}>
       <Tap
         onPress={onOpen}
         aria-label={value ? `${name}: ${value}` : name}
-        className={`min-h-11 flex-row items-center gap-1.5 pl-3.5 ${value ? '' : 'pr-3'}`}
+        className={`min-h-11 shrink flex-row items-center gap-1 pl-3.5 ${value ? '' : 'pr-2.5'}`}
       >
         <Text
-          variant="medium"
+          variant="note"
           tone={value ? 'brand' : 'ink'}
           numberOfLines={1}
           maxFontSizeMultiplier={1.4}
-          className="max-w-[150px]"
+          className="shrink"
         >
           {value ?? name}
         </Text>
@@ -64,8 +66,8 @@ export function FilterChip({ name, value, onOpen, onClear }: FilterChipProps): R
         <Tap
           onPress={onClear}
           aria-label={words.common.clearFilter(name)}
-          hitSlop={{ right: 8 }}
-          className="h-11 w-9 items-center justify-center"
+          hitSlop={{ left: 4, right: 6 }}
+          className="h-11 w-[34px] items-center justify-center"
         >
           <Icon glyph={X} size={15} tone="brand" />
         </Tap>

@@ -1,6 +1,7 @@
-import { PAGE_SIZE } from '@plot/domain';
+import { firstPages } from '@plot/domain';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 
 interface PagedListProps<T> extends Omit<FlashListProps<T>, 'data'> {
   items: readonly T[];
@@ -14,7 +15,7 @@ export function PagedList<T>({ items, question, ...rest }: PagedListProps<T>): R
   const scrolled = useRef(false);
   const [paging, setPaging] = useState({ question, pages: 1 });
   const pages = paging.question === question ? paging.pages : 1;
-  const data = useMemo(() => items.slice(0, pages * PAGE_SIZE), [items, pages]);
+  const data = useMemo(() => firstPages(items, pages), [items, pages]);
 
   useEffect(() => {
     if (scrolled.current) list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -30,7 +31,8 @@ export function PagedList<T>({ items, question, ...rest }: PagedListProps<T>): R
       // Anchoring would push an item added at the top out of sight.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="none"
+      // A browser would drop the search box's focus on any scroll, this list's own included.
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       {...rest}
     />
   );

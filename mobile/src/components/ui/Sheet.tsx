@@ -38,6 +38,7 @@ function OpenSheet({ title, onClose, badge, children }: SheetProps): ReactNode {
     <View
       role="dialog"
       aria-modal
+      accessibilityViewIsModal
       aria-label={title}
       onAccessibilityEscape={onClose}
       className="absolute inset-0 overflow-hidden"

@@ -1,6 +1,6 @@
 import { formatAreaRange, formatSector, matchVacant, type PlotRow, type Venture } from '@plot/domain';
 import { useState, type ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { FilterChip } from '@/components/ui/Chip';
 import { Sheet } from '@/components/ui/Sheet';
 import { words } from '@/i18n';
@@ -35,24 +35,25 @@ export function FilterChips({ query, ventures = [], stock, onChange }: FilterChi
   const ventureName =
     query.ventureId &&
     (ventures.find(({ id }) => id === query.ventureId)?.name ?? words.vacant.unknownVenture);
+  const area = formatAreaRange(query.minArea, query.maxArea);
   const chips: [Filter, string | undefined, () => void][] = [
     ['venture', ventureName, chooseVenture],
     ['sector', query.sector && formatSector(query.sector), chooseSector],
-    ['area', formatAreaRange(query.minArea, query.maxArea), chooseArea],
+    ['area', area, chooseArea],
   ];
 
+  // A filter that is set is never out of sight: the venture's name gives way first, and then the row wraps.
+  const { width, fontScale } = useWindowDimensions();
+  const wraps = width / fontScale < 360 || Boolean(query.sector && area);
+
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      contentContainerClassName="gap-2 px-4"
-    >
+    <View className={`flex-row gap-1.5 px-4 ${wraps ? 'flex-wrap' : ''}`}>
       {chips.map(([filter, value, clear]) => (
         <FilterChip
           key={filter}
           name={words.field[filter]}
           value={value}
+          yields={filter === 'venture'}
           onOpen={() => setOpen(filter)}
           onClear={() => clear()}
         />
@@ -80,6 +81,6 @@ export function FilterChips({ query, ventures = [], stock, onChange }: FilterChi
           )}
         </Sheet>
       )}
-    </ScrollView>
+    </View>
   );
 }

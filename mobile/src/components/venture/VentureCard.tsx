@@ -2,7 +2,7 @@ import { formatNumber, layoutSummary, type Venture } from '@plot/domain';
 import { router } from 'expo-router';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Tap } from '@/components/ui/Tap';
 import { Text, type Tone } from '@/components/ui/Text';
@@ -28,33 +28,41 @@ function Count({ value, label, tone }: { value: number; label: string; tone: Ton
 
 export const VentureCard = memo(function VentureCard({ venture }: { venture: Venture }) {
   const { id, name, availablePlots, totalPlots } = venture;
+  const open = (): void => openVenture(id);
+  // The whole card takes a tap. A screen reader or a keyboard meets one button, which says all of it.
   return (
-    <View testID="venture-card" className="mx-4 mb-3.5 rounded-2xl border border-line bg-surface shadow-sm">
+    <Pressable
+      testID="venture-card"
+      accessible={false}
+      tabIndex={-1}
+      onPress={open}
+      className="mx-4 mb-3.5 rounded-2xl border border-line bg-surface shadow-sm active:bg-wash"
+    >
       <Tap
         aria-label={words.ventures.spokenCard(venture)}
-        onPress={() => openVenture(id)}
+        onPress={open}
         className="overflow-hidden rounded-t-[15px]"
       >
         <Cover mediaId={venture.coverMediaId} />
-        <VentureBadges venture={venture} />
-        <View className="gap-2.5 px-4 pb-2.5 pt-3">
-          <View className="flex-row flex-wrap gap-x-3 gap-y-1">
-            <View className="min-w-[130px] flex-1 gap-1">
-              <Text variant="figure">{name}</Text>
-              <Location text={venture.locationText} />
-            </View>
-            <View className="flex-row items-start gap-3.5">
-              <Count
-                value={availablePlots}
-                label={words.ventures.available}
-                tone={availablePlots > 0 ? 'available-ink' : 'quiet'}
-              />
-              <Count value={totalPlots} label={words.ventures.total} tone="ink" />
-            </View>
-          </View>
-          <AvailabilityBar venture={venture} />
-        </View>
       </Tap>
+      <VentureBadges venture={venture} aria-hidden />
+      <View aria-hidden className="gap-2.5 px-4 pb-2.5 pt-3">
+        <View className="flex-row flex-wrap gap-x-3 gap-y-1">
+          <View className="min-w-[130px] flex-1 gap-1">
+            <Text variant="figure">{name}</Text>
+            <Location text={venture.locationText} />
+          </View>
+          <View className="flex-row items-start gap-3.5">
+            <Count
+              value={availablePlots}
+              label={words.ventures.available}
+              tone={availablePlots > 0 ? 'available-ink' : 'quiet'}
+            />
+            <Count value={totalPlots} label={words.ventures.total} tone="ink" />
+          </View>
+        </View>
+        <AvailabilityBar venture={venture} />
+      </View>
       <View className="mx-4 min-h-[52px] flex-row items-center gap-2 border-t border-line py-1">
         <Text aria-hidden variant="note" className="flex-1">
           {layoutSummary(venture)}
@@ -74,6 +82,6 @@ export const VentureCard = memo(function VentureCard({ venture }: { venture: Ven
           </Tap>
         )}
       </View>
-    </View>
+    </Pressable>
   );
 });
