@@ -37,9 +37,7 @@ export class App {
 
   /** Only what is on the screen in front: the tabs behind it stay in the page. */
   front(locator: Locator) {
-    return locator
-      .and(this.page.locator(':not([role=tabpanel][aria-hidden=true] *)'))
-      .filter({ visible: true });
+    return locator.and(this.page.locator(':not([aria-hidden=true]:has(button) *)')).filter({ visible: true });
   }
 
   text(text: string | RegExp) {
@@ -105,6 +103,16 @@ export class App {
   async pick(buttonName: string, file: { name: string; mimeType: string; buffer: Buffer }) {
     const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), this.press(buttonName)]);
     await chooser.setFiles(file);
+  }
+
+  /** Puts the app in the background, and brings it to the front again. */
+  async leaveAndReturn() {
+    for (const value of ['hidden', 'visible']) {
+      await this.page.evaluate((state) => {
+        Object.defineProperty(document, 'visibilityState', { value: state, configurable: true });
+        document.dispatchEvent(new Event('visibilitychange', { bubbles: true }));
+      }, value);
+    }
   }
 
   setOffline(offline: boolean) {

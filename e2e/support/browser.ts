@@ -3,6 +3,12 @@ import { findChromium } from '../../scripts/chromium.js';
 
 export const PHONE = { width: 390, height: 844 };
 
+/** A browser that can reach nothing but this machine. */
 export function launchBrowser() {
-  return chromium.launch({ executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] });
+  const args = [
+    '--disable-gpu',
+    '--disable-quic',
+    '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+  ];
+  return chromium.launch({ executablePath: findChromium(), args });
 }

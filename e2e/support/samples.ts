@@ -1,0 +1,59 @@
+import { execFileSync } from 'node:child_process';
+import { picture } from '../../server/test/support/files';
+import type { App } from './app';
+
+/** Five vacant plots, one blocked and one sold. */
+export const PLOTS = `Plot No,Sector,Facing,Area,Price,Status,Remarks
+A-2,A,E,202,2424000,available,Near the gate
+A-10,A,E,300,3600000,available,
+A-3,A,W,202,2431000,available,
+B-1,B,E,193,2316000,available,
+B-2,B,NE,150,1800000,available,
+B-3,B,E,200,2400000,blocked,
+B-4,B,E,200,2400000,sold,`;
+
+export function vacantPlots(count: number) {
+  return [
+    'Plot No,Facing,Area,Price',
+    ...Array.from({ length: count }, (_, at) => `P${at + 1},E,${150 + (at % 90)},2424000`),
+  ].join('\n');
+}
+
+export async function pngFile(name = 'picture.png', width = 800, height = 800) {
+  return { name, mimeType: 'image/png', buffer: await picture(width, height).png().toBuffer() };
+}
+
+/** Gives a venture a square layout, with hotspots for the plots named. */
+export async function addLayout(world, venture, hotspots: Record<string, [number, number]>) {
+  await world.office.addMedia({ kind: 'layout', ventureId: venture.id }, (await pngFile()).buffer);
+  for (const [number, [hotspotX, hotspotY]] of Object.entries(hotspots)) {
+    const { id, updatedAt } = await venture.plot(number);
+    await world.office.must('PATCH', `/plots/${id}`, { hotspotX, hotspotY, updatedAt });
+  }
+}
+
+/** Where a fraction of the square layout is on screen, at the present zoom. */
+export async function layoutPoint(app: App, x: number, y: number) {
+  await app.button('Zoom in').waitFor();
+  const box = await app.page.getByTestId('layout-canvas').locator('img').boundingBox();
+  const side = Math.min(box.width, box.height);
+  return { x: box.x + box.width / 2 + (x - 0.5) * side, y: box.y + box.height / 2 + (y - 0.5) * side };
+}
+
+export async function tapLayout(app: App, x: number, y: number) {
+  const point = await layoutPoint(app, x, y);
+  await app.page.mouse.click(point.x, point.y);
+}
+
+export function pdfText(pdf: Buffer) {
+  return execFileSync('pdftotext', ['-layout', '-', '-'], { input: pdf, encoding: 'utf8' });
+}
+
+/** The file that pressing these buttons downloads. */
+export async function download(app: App, ...buttons: string[]) {
+  const started = app.page.waitForEvent('download');
+  for (const button of buttons) await app.press(button);
+  const file = await started;
+  const bytes = Buffer.concat(await (await file.createReadStream()).toArray());
+  return { name: file.suggestedFilename(), bytes, text: pdfText(bytes) };
+}
