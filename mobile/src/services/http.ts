@@ -114,5 +114,8 @@ export interface Tagged<T> {
 /** Reads what may not have changed: null means that the copy tagged `etag` is still current. */
 export async function readIfChanged<T>(api: Api, call: Call): Promise<Tagged<T> | null> {
   const { status, data, headers } = await api.call<T>(call);
-  return status === 304 ? null : { data, etag: headers.etag as string | undefined };
+  if (status === 304) return null;
+  // An empty answer comes from a captive portal, and must not replace the copy.
+  if (!data) throw Failure.unanswered('unreachable');
+  return { data, etag: headers.etag as string | undefined };
 }

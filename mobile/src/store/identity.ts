@@ -3,7 +3,8 @@ import { create } from 'zustand';
 import { words } from '@/i18n';
 import type { Failure } from '@/lib/failure';
 import { removeReportFiles } from '@/lib/report/report-file';
-import { GUEST, wipeShelvesExcept } from '@/lib/storage/shelf';
+import { removePickedCopies } from '@/lib/storage/picked-copies';
+import { GUEST, hasShelvesExcept, wipeShelvesExcept } from '@/lib/storage/shelf';
 import { readVisitor, writeVisitor, type Visitor } from '@/lib/storage/visitor';
 import { openAccount, wipeImages, type Account } from '@/lib/sync/account';
 import { requestSession, revokeSession } from '@/services/accounts';
@@ -42,18 +43,29 @@ async function enter(visitor: Visitor, notice: string | null = null): Promise<vo
   const previous = useIdentity.getState().account;
   useIdentity.setState({ account, visitor, notice });
   previous?.close();
-  // At every start too, in case the app was killed halfway through a sign-out.
-  await wipeShelvesExcept(account.owner);
+}
+
+/** The shelves go last: one that is still there at the next start shows that this was cut short. */
+async function wipeTraces(keptOwner: string): Promise<void> {
+  await Promise.allSettled([wipeImages(), removeReportFiles(), removePickedCopies()]);
+  await wipeShelvesExcept(keptOwner);
 }
 
 async function endSession(notice: string | null): Promise<void> {
   useIdentity.getState().account?.close();
-  await Promise.allSettled([writeVisitor(null), wipeShelvesExcept(GUEST), wipeImages(), removeReportFiles()]);
+  await Promise.allSettled([writeVisitor(null), wipeTraces(GUEST)]);
   await enter(null, notice);
+  // Until its screens were gone, a picture on its way could still land in the cache.
+  await wipeImages().catch(() => undefined);
 }
 
 export async function resume(): Promise<void> {
-  await enter(await readVisitor());
+  // Android can rebuild every screen while the app lives on, as when the text size changes.
+  if (useIdentity.getState().account) return;
+  const visitor = await readVisitor();
+  await enter(visitor);
+  const owner = sessionOf(visitor)?.user.id ?? GUEST;
+  if (await hasShelvesExcept(owner)) await wipeTraces(owner);
 }
 
 export async function continueAsGuest(): Promise<void> {

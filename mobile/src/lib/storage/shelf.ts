@@ -1,4 +1,4 @@
-import { disk, parseStored, plainWorth, type Worth } from './disk';
+import { disk, parseStored, plainWorth } from './disk';
 
 export const GUEST = 'guest';
 const PLOTS = 'plots:';
@@ -11,6 +11,7 @@ export interface Shelf {
   setItem: (name: string, value: string) => Promise<boolean>;
   removeItem: (name: string) => Promise<void>;
   readPlots: (ventureId: string) => Promise<string | null>;
+  hasPlots: (ventureId: string) => Promise<boolean>;
   writePlots: (ventureId: string, packed: string) => Promise<boolean>;
   /** Notes that the user looked at a venture, so that its plots are the last to be evicted. */
   markUsed: (ventureId: string) => void;
@@ -27,10 +28,11 @@ export async function openShelf(owner: string): Promise<Shelf> {
   /** Venture ids, the most recently used last. */
   let used = parseStored<string[]>(await disk.read(`${prefix}used`)) ?? [];
 
-  const worth: Worth = (key) =>
-    key.startsWith(plotsPrefix) ? used.indexOf(key.slice(plotsPrefix.length)) + 1 : plainWorth(key);
+  disk.rankBy((key) =>
+    key.startsWith(plotsPrefix) ? used.indexOf(key.slice(plotsPrefix.length)) + 1 : plainWorth(key),
+  );
   const setItem = async (name: string, value: string): Promise<boolean> =>
-    !closed && disk.write(prefix + name, value, worth);
+    !closed && disk.write(prefix + name, value);
 
   function setUsed(ids: string[]): void {
     if (ids.join() === used.join()) return;
@@ -43,6 +45,7 @@ export async function openShelf(owner: string): Promise<Shelf> {
     getItem: (name) => disk.read(prefix + name),
     removeItem: (name) => disk.remove((key) => key === prefix + name),
     readPlots: (ventureId) => disk.read(plotsPrefix + ventureId),
+    hasPlots: (ventureId) => disk.has((key) => key === plotsPrefix + ventureId),
     writePlots: (ventureId, packed) => setItem(PLOTS + ventureId, packed),
     markUsed: (ventureId) => setUsed([...used.filter((id) => id !== ventureId), ventureId]),
     keepOnly(ventureIds) {
@@ -57,9 +60,12 @@ export async function openShelf(owner: string): Promise<Shelf> {
   };
 }
 
+const notOf =
+  (owner: string) =>
+  (key: string): boolean =>
+    key.startsWith('cache:') && !key.startsWith(prefixOf(GUEST)) && !key.startsWith(prefixOf(owner));
+
+export const hasShelvesExcept = (owner: string): Promise<boolean> => disk.has(notOf(owner));
+
 /** Wipes every account's shelf but the guest's and `owner`'s. */
-export function wipeShelvesExcept(owner: string): Promise<void> {
-  return disk.remove(
-    (key) => key.startsWith('cache:') && !key.startsWith(prefixOf(GUEST)) && !key.startsWith(prefixOf(owner)),
-  );
-}
+export const wipeShelvesExcept = (owner: string): Promise<void> => disk.remove(notOf(owner));

@@ -37,7 +37,14 @@ function createQueries(): QueryClient {
   return new QueryClient({
     defaultOptions: {
       // "always" never pauses: a paused write would replay later, and a paused read would hide its error.
-      queries: { networkMode: 'always', refetchOnReconnect: true, retry: false, gcTime: Infinity },
+      queries: {
+        networkMode: 'always',
+        refetchOnReconnect: true,
+        retry: false,
+        gcTime: Infinity,
+        // With 0, an answer would count as fresh for as long as the phone's clock had been put back.
+        staleTime: -Infinity,
+      },
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });

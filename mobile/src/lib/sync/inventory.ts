@@ -30,7 +30,7 @@ export class Inventory {
 
   /** Asks for the list, joining a request that is on its way. The query's state holds any failure. */
   async refreshList(): Promise<void> {
-    await this.queries.fetchQuery({ ...this.listQuery, staleTime: 0 }).catch(() => undefined);
+    await this.queries.fetchQuery(this.listQuery).catch(() => undefined);
   }
 
   /** After a write, an answer already on its way may predate it, and others may have written too. */
@@ -46,7 +46,8 @@ export class Inventory {
   /** Shows a written plot on every screen at once, counts included, ahead of the reload. */
   applyPlot(plot: Plot): void {
     const copy = this.plots.applyPlot(plot);
-    if (!copy) return;
+    // Counting a copy that is behind the list would bring back plots that the list knows are sold.
+    if (!copy || !this.plots.isCurrent(plot.ventureId)) return;
     const counts = { totalPlots: copy.plots.length, availablePlots: 0, blockedPlots: 0, soldPlots: 0 };
     for (const { status } of copy.plots) counts[COUNT_FIELDS[status]] += 1;
     this.patchList((ventures) =>

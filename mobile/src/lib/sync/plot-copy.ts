@@ -1,4 +1,5 @@
 import { FACINGS, STATUSES, type Facing, type Plot, type PlotList, type Status } from '@plot/domain';
+import { parseStored } from '@/lib/storage/disk';
 
 /** The phone's copy of one venture's plots. */
 export interface PlotCopy extends PlotList {
@@ -75,8 +76,11 @@ export function packCopy({ plots, ...copy }: PlotCopy): string {
   } satisfies Packed);
 }
 
-export function unpackCopy(ventureId: string, text: string): PlotCopy {
-  const { format, editors, times, rows, ...copy } = JSON.parse(text) as Packed;
+/** Undefined when there is nothing that this release can read. The server then fills the gap. */
+export function unpackCopy(ventureId: string, text: string | null): PlotCopy | undefined {
+  const packed = parseStored<Packed>(text);
+  if (packed?.format !== 1) return undefined;
+  const { format, editors, times, rows, ...copy } = packed;
   const plots = rows.map((row): Plot => {
     const plot: Plot = {
       id: row[0],

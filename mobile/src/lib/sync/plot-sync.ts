@@ -27,7 +27,6 @@ export class PlotSync {
   private readonly fetchedFor = new Map<string, string>();
   private readonly reads = new Map<string, Promise<void>>();
   private readonly fetches = new Map<string, { done: Promise<void>; controller: AbortController }>();
-  private readonly unshelved = new Set<string>();
   private publishTimer: ReturnType<typeof setTimeout> | undefined;
   private changed = false;
 
@@ -41,8 +40,7 @@ export class PlotSync {
     this.listed = new Map(ventures.map(({ id, version }) => [id, version]));
     for (const id of [...this.reads.keys()].filter((one) => !this.listed.has(one))) {
       this.fetches.get(id)?.controller.abort();
-      for (const kept of [this.copies, this.failures, this.fetchedFor, this.reads, this.unshelved])
-        kept.delete(id);
+      for (const kept of [this.copies, this.failures, this.fetchedFor, this.reads]) kept.delete(id);
       this.changed = true;
     }
     this.publish();
@@ -102,7 +100,14 @@ export class PlotSync {
   markUsed(id: string): void {
     if (!this.listed.has(id)) return;
     this.shelf.markUsed(id);
-    if (this.unshelved.has(id)) this.shelve(id);
+    // It may not have fitted, or may since have made room for another.
+    void this.shelf.hasPlots(id).then((shelved) => shelved || this.shelve(id));
+  }
+
+  /** The copy is at the listed version, or at a later one. */
+  isCurrent(id: string): boolean {
+    const version = this.listed.get(id);
+    return version === this.copies.get(id)?.version || version === this.fetchedFor.get(id);
   }
 
   close(): void {
@@ -113,17 +118,16 @@ export class PlotSync {
   }
 
   private isBehind(id: string): boolean {
-    const version = this.listed.get(id);
-    if (version === undefined) return false;
-    const known = version === this.copies.get(id)?.version || version === this.fetchedFor.get(id);
-    return !known || this.failures.has(id);
+    return this.listed.has(id) && (!this.isCurrent(id) || this.failures.has(id));
   }
 
   private readShelf(id: string): Promise<void> | undefined {
     if (this.listed.has(id) && !this.reads.has(id)) {
       const reading = this.shelf.readPlots(id).then((packed) => {
-        if (!packed || !this.listed.has(id)) return;
-        this.copies.set(id, unpackCopy(id, packed));
+        // A copy that the server gave meanwhile is the newer one.
+        const copy = this.listed.has(id) && !this.copies.has(id) && unpackCopy(id, packed);
+        if (!copy) return;
+        this.copies.set(id, copy);
         this.publishSoon();
       });
       this.reads.set(id, reading);
@@ -165,10 +169,7 @@ export class PlotSync {
 
   private shelve(id: string): void {
     const copy = this.copies.get(id);
-    if (!copy) return;
-    void this.shelf
-      .writePlots(id, packCopy(copy))
-      .then((fitted) => this.unshelved[fitted ? 'delete' : 'add'](id));
+    if (copy) void this.shelf.writePlots(id, packCopy(copy));
   }
 
   /** Screens redraw a few times a second during a long sync, not once for each venture. */

@@ -37,5 +37,7 @@ export function copyAsOf(list: VentureList, venture: Venture, copy: PlotCopy): n
     venture.version === copy.version
       ? list.confirmedAt
       : list.retired.find(([version]) => version === copy.version)?.[1];
+  // After the clock is put back, a time in the future would outrank every new confirmation.
+  if (listedAt !== undefined && copy.confirmedAt > Date.now()) return listedAt;
   return Math.max(copy.confirmedAt, listedAt ?? 0);
 }
