@@ -10,6 +10,8 @@ const config: ExpoConfig = {
   slug: 'real-estate-plot',
   scheme: 'realestateplot',
   version: '0.1.0',
+  // On a phone turned sideways, the filters and buttons would leave no room for a list. iPads still turn.
+  orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   ios: { bundleIdentifier: appId, supportsTablet: true },
@@ -18,13 +20,14 @@ const config: ExpoConfig = {
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: navy },
     // A cloud backup would carry prices off the phone, past a sign-out.
     allowBackup: false,
-    // Libraries and Expo's template declare these; the system's pickers need none of them.
+    // Libraries and Expo's template declare these, for features that the app does not use.
     blockedPermissions: [
       'CAMERA',
       'RECORD_AUDIO',
       'READ_EXTERNAL_STORAGE',
       'WRITE_EXTERNAL_STORAGE',
       'SYSTEM_ALERT_WINDOW',
+      'ACCESS_WIFI_STATE',
     ].map((name) => `android.permission.${name}`),
   },
   web: { output: 'single', favicon: './assets/icon.png' },
