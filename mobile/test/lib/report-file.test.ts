@@ -2,11 +2,8 @@ import { buildReport, reportHtml } from '@plot/domain/report';
 import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import { removeReportFiles, saveReport, shareReport } from '../src/lib/report/report-file';
-
-// Files live in expo-file-system's own in-memory mock.
-jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+import { removeReportFiles, saveReport, shareReport } from '@/lib/report/report-file';
+import { filesIn, print } from '../support/files';
 
 const report = buildReport({
   ventureName: 'Lakeview',
@@ -22,17 +19,7 @@ const report = buildReport({
 
 const picked = new Directory(Paths.document, 'picked');
 const pickDirectory = jest.spyOn(Directory, 'pickDirectoryAsync');
-const filesIn = (folder) =>
-  folder.list().flatMap((entry) => (entry instanceof File ? [entry] : filesIn(entry)));
 const ignore = () => {};
-
-/** Writes where expo-print does, with the HTML in place of a PDF. */
-async function print({ html }) {
-  const file = new File(Paths.cache, 'Print', 'random.pdf');
-  file.create({ intermediates: true });
-  file.write(html);
-  return { uri: file.uri };
-}
 
 beforeEach(async () => {
   jest.clearAllMocks();
