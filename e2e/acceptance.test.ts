@@ -1,7 +1,8 @@
 import sharp from 'sharp';
 import { expect } from 'vitest';
 import { pdfOf } from '../server/test/support/files';
-import { addLayout, download, layoutPoint, PLOTS, tapLayout } from './support/samples';
+import { PLOTS } from './support/lists';
+import { addLayout, download, layoutPoint, tapLayout } from './support/samples';
 import { test } from './support/world';
 
 const THREE = 'Plot No,Sector,Facing,Area,Price\n1,A,E,200,2424000\n2,A,W,200,2424000\n3,B,N,200,2424000';

@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
 import { Client } from '../server/test/support/client';
-import { PLOTS, vacantPlots } from './support/samples';
+import { PLOTS, vacantPlots } from './support/lists';
 import { test } from './support/world';
 
 const SECRETS = /2424000|24,24,000|Secret Meadows|employee@example|session-token/;

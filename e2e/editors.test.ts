@@ -1,5 +1,6 @@
 import { expect } from 'vitest';
-import { PLOTS, pngFile } from './support/samples';
+import { PLOTS } from './support/lists';
+import { pngFile } from './support/samples';
 import { test } from './support/world';
 
 async function editLakeview(world) {

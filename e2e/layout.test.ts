@@ -1,5 +1,6 @@
 import { expect } from 'vitest';
-import { addLayout, layoutPoint, PLOTS, pngFile, tapLayout } from './support/samples';
+import { PLOTS } from './support/lists';
+import { addLayout, layoutPoint, pngFile, tapLayout } from './support/samples';
 import { test } from './support/world';
 
 async function distanceOfDot(app, status, x, y) {

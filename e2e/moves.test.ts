@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
 import { Client } from '../server/test/support/client';
-import { PLOTS } from './support/samples';
+import { PLOTS } from './support/lists';
 import { test } from './support/world';
 
 async function openPlot(world) {

@@ -1,5 +1,5 @@
 import { expect } from 'vitest';
-import { PLOTS, vacantPlots } from './support/samples';
+import { PLOTS, vacantPlots } from './support/lists';
 import { test } from './support/world';
 
 const WEEK = 7 * 24 * 3_600_000;

@@ -1,5 +1,6 @@
 import { expect } from 'vitest';
-import { download, pdfText, PLOTS, vacantPlots } from './support/samples';
+import { PLOTS, vacantPlots } from './support/lists';
+import { download, pdfText } from './support/samples';
 import { test } from './support/world';
 
 const rowsOf = (text) => text.match(/^\s*P\d+ .*/gm).map((row) => row.trim().split(/\s+/).join(' '));

@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
 import { pdfOf } from '../server/test/support/files';
-import { PLOTS } from './support/samples';
+import { PLOTS } from './support/lists';
 import { test } from './support/world';
 
 test('latency: a spinner, then a time-out with Retry', async ({ world }) => {

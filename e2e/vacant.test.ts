@@ -1,5 +1,5 @@
 import { expect } from 'vitest';
-import { PLOTS, vacantPlots } from './support/samples';
+import { PLOTS, vacantPlots } from './support/lists';
 import { test } from './support/world';
 
 test('three taps find east-facing plots near 200 square yards, with no request', async ({ world }) => {

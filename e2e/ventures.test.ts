@@ -1,5 +1,5 @@
 import { expect } from 'vitest';
-import { PLOTS } from './support/samples';
+import { PLOTS } from './support/lists';
 import { test } from './support/world';
 
 const SEARCH = 'Search by name or location';

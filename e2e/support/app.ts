@@ -79,7 +79,7 @@ export class App {
     return this.front(this.page.getByTestId('plot-row')).evaluateAll((rows) =>
       rows
         .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
-        .map((row) => row.firstChild.textContent),
+        .map((row) => row.firstChild?.textContent),
     );
   }
 

@@ -1,4 +1,4 @@
-import { PLOTS } from './samples';
+import { PLOTS } from './lists';
 
 /** Walks through every screen and sheet of the demo, calling `look` at each. */
 export async function tour(world, options, look) {
