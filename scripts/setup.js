@@ -24,7 +24,7 @@ export function install() {
 export function buildServer() {
   const inputs = ['server/src', 'domain/src', 'package.json', 'scripts/setup.js'];
   return whenChanged('server/dist/.built', inputs, async () => {
-    const { build } = await import('esbuild');
+    const { build, stop } = await import('esbuild');
     const { dependencies } = JSON.parse(readFileSync(join(ROOT, 'package.json'), 'utf8'));
     rmSync(join(ROOT, 'server/dist'), { recursive: true, force: true });
     await build({
@@ -38,6 +38,7 @@ export function buildServer() {
       platform: 'node',
       target: 'node20.19',
     });
+    await stop();
   });
 }
 

@@ -105,20 +105,23 @@ describe.each(DATABASES)('on %s', (database) => {
   });
 
   test('a backup taken during writes is of one moment', async () => {
-    const { employee, venture, store, file, backUp } = await backedUp(database);
+    const { employee, venture, store, file } = await backedUp(database);
     const doomed = await employee.addMedia({ kind: 'flyer' }, pdfOf());
     // A file goes just after the rows have been copied.
-    const { snapshot } = store.db;
-    vi.spyOn(store.db, 'snapshot').mockImplementationOnce(async (work) => {
-      await snapshot(work);
+    const snapshot = vi.fn(store.db.snapshot).mockImplementationOnce(async (work) => {
+      await store.db.snapshot(work);
       await employee.must('DELETE', `/media/${doomed.id}`);
     });
     let writing = true;
     const writer = (async () => {
-      for (let first = 100; writing; first += 50) await employee.paste(venture.id, sheetOf(50, first));
+      for (let first = 100; writing; first += 5)
+        await employee.must('POST', `/ventures/${venture.id}/plots/import`, { text: sheetOf(5, first) });
     })();
-    expect(await backUp().finally(() => (writing = false))).toEqual([]);
+    const lost = await backUp({ ...store, db: { ...store.db, snapshot } }, file).finally(
+      () => (writing = false),
+    );
     await writer;
+    expect([lost, snapshot.mock.calls.length]).toEqual([[], 2]);
 
     const copy = await startServer();
     await restore(copy.store, file, true);

@@ -2,11 +2,16 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import { LRUCache } from 'lru-cache';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
+import { gzip, gzipSync } from 'node:zlib';
 import { audienceOf, type Audience } from './access';
 
 const MAX_BYTES = 24 * 1024 * 1024;
-const compress = promisify(gzip);
+/** Up to about a millisecond's work, for which a trip to the thread pool only keeps readers waiting. */
+const SMALL_BYTES = 128 * 1024;
+
+function compress(body: Buffer): Buffer | Promise<Buffer> {
+  return body.length <= SMALL_BYTES ? gzipSync(body) : promisify(gzip)(body);
+}
 
 /** JSON as it stood at one version. */
 export interface Answer {
