@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { TIMING } from '@/constants/timing';
 import { useAfter } from '@/hooks/useAfter';
@@ -29,7 +29,7 @@ export interface ButtonProps {
   spoken?: string;
 }
 
-export function Button({
+export const Button = memo(function Button({
   label,
   onPress,
   variant = 'solid',
@@ -38,7 +38,7 @@ export function Button({
   disabled,
   className = '',
   spoken,
-}: ButtonProps): ReactNode {
+}: ButtonProps) {
   const { box, tone } = VARIANTS[variant];
   const colour = usePalette()[tone];
   const slow = useAfter(TIMING.spinnerMs, busy);
@@ -60,4 +60,4 @@ export function Button({
       </Text>
     </Tap>
   );
-}
+});

@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { words } from '@/i18n';
 import { Icon } from './Icon';
@@ -34,20 +34,28 @@ export function ChoiceChip({ label, chosen, onPress, role = 'radio' }: ChoiceChi
 }
 
 interface FilterChipProps {
+  id: string;
   name: string;
   value: string | undefined;
-  onOpen: () => void;
-  onClear: () => void;
+  onOpen: (id: string) => void;
+  onClear: (id: string) => void;
   /** Cuts its value short when the row has no room. */
   yields: boolean;
 }
 
 /** Opens a sheet of choices. Once set, it shows its value and an × that clears it. */
-export function FilterChip({ name, value, onOpen, onClear, yields }: FilterChipProps): ReactNode {
+export const FilterChip = memo(function FilterChip({
+  id,
+  name,
+  value,
+  onOpen,
+  onClear,
+  yields,
+}: FilterChipProps) {
   return (
     <View className={`${pill(Boolean(value))} max-w-full ${yields ? 'shrink' : ''}`}>
       <Tap
-        onPress={onOpen}
+        onPress={() => onOpen(id)}
         aria-label={value ? `${name}: ${value}` : name}
         className={`min-h-11 shrink flex-row items-center gap-1 pl-3.5 ${value ? '' : 'pr-2.5'}`}
       >
@@ -64,7 +72,7 @@ export function FilterChip({ name, value, onOpen, onClear, yields }: FilterChipP
       </Tap>
       {value && (
         <Tap
-          onPress={onClear}
+          onPress={() => onClear(id)}
           aria-label={words.common.clearFilter(name)}
           hitSlop={{ left: 4, right: 6 }}
           className="h-11 w-[34px] items-center justify-center"
@@ -74,4 +82,4 @@ export function FilterChip({ name, value, onOpen, onClear, yields }: FilterChipP
       )}
     </View>
   );
-}
+});

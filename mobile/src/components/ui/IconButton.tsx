@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo } from 'react';
 import type { Colour } from '@/hooks/usePalette';
 import { Icon, type Glyph } from './Icon';
 import { Tap } from './Tap';
@@ -12,14 +12,14 @@ interface IconButtonProps {
   className?: string;
 }
 
-export function IconButton({
+export const IconButton = memo(function IconButton({
   glyph,
   label,
   onPress,
   tone,
   size = 20,
   className = '',
-}: IconButtonProps): ReactNode {
+}: IconButtonProps) {
   return (
     <Tap
       aria-label={label}
@@ -29,4 +29,4 @@ export function IconButton({
       <Icon glyph={glyph} size={size} tone={tone} />
     </Tap>
   );
-}
+});

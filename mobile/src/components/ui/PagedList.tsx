@@ -3,6 +3,9 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 
+/** Points drawn beyond each edge of the screen. Every one is paid for again at each change of filter. */
+const DRAWN_AHEAD = 80;
+
 interface PagedListProps<T> extends Omit<FlashListProps<T>, 'data'> {
   items: readonly T[];
   /** Names the question that the items answer. A new one starts again from the top of the first page. */
@@ -28,6 +31,7 @@ export function PagedList<T>({ items, question, ...rest }: PagedListProps<T>): R
       onScroll={({ nativeEvent }) => (scrolled.current = nativeEvent.contentOffset.y > 0)}
       onEndReached={() => data.length < items.length && setPaging({ question, pages: pages + 1 })}
       onEndReachedThreshold={1}
+      drawDistance={DRAWN_AHEAD}
       // Anchoring would push an item added at the top out of sight.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"

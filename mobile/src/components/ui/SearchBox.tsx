@@ -1,6 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { useContext, type ReactNode } from 'react';
+import { memo, useCallback, useContext } from 'react';
 import { TextInput, View } from 'react-native';
 import { usePalette } from '@/hooks/usePalette';
 import { words } from '@/i18n';
@@ -22,15 +22,16 @@ interface SearchBoxProps {
   className?: string;
 }
 
-export function SearchBox({
+export const SearchBox = memo(function SearchBox({
   label,
   value,
   onChange,
   on = 'page',
   className = '',
-}: SearchBoxProps): ReactNode {
+}: SearchBoxProps) {
   const Input = useContext(InSheet) ? SheetInput : TextInput;
   const { box, hint } = GROUNDS[on];
+  const clear = useCallback(() => onChange(''), [onChange]);
   return (
     <View className={`justify-center ${className}`}>
       <Input
@@ -55,10 +56,10 @@ export function SearchBox({
           size={17}
           tone={hint}
           label={words.common.clearSearch}
-          onPress={() => onChange('')}
+          onPress={clear}
           className="absolute right-0"
         />
       )}
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 // Line heights leave room for Telugu's marks above and below the line.
@@ -36,7 +36,12 @@ interface TextProps extends NativeTextProps {
   tone?: Tone;
 }
 
-export function Text({ variant = 'body', tone = 'ink', className = '', ...rest }: TextProps): ReactNode {
+export const Text = memo(function Text({
+  variant = 'body',
+  tone = 'ink',
+  className = '',
+  ...rest
+}: TextProps) {
   return (
     <NativeText
       maxFontSizeMultiplier={2}
@@ -44,4 +49,4 @@ export function Text({ variant = 'body', tone = 'ink', className = '', ...rest }
       {...rest}
     />
   );
-}
+});

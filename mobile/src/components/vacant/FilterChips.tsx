@@ -3,12 +3,14 @@ import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { FilterChip } from '@/components/ui/Chip';
 import { Sheet } from '@/components/ui/Sheet';
+import { useSteady } from '@/hooks/useSteady';
 import { words } from '@/i18n';
 import type { VacantQuery } from '@/lib/vacant-query';
 import { AreaChooser } from './AreaChooser';
 import { SectorChooser, VentureChooser } from './Choosers';
 
-type Filter = 'venture' | 'sector' | 'area';
+const FILTERS = ['venture', 'sector', 'area'] as const;
+type Filter = (typeof FILTERS)[number];
 
 interface FilterChipsProps {
   query: VacantQuery;
@@ -36,11 +38,11 @@ export function FilterChips({ query, ventures = [], stock, onChange }: FilterChi
     query.ventureId &&
     (ventures.find(({ id }) => id === query.ventureId)?.name ?? words.vacant.unknownVenture);
   const area = formatAreaRange(query.minArea, query.maxArea);
-  const chips: [Filter, string | undefined, () => void][] = [
-    ['venture', ventureName, chooseVenture],
-    ['sector', query.sector && formatSector(query.sector), chooseSector],
-    ['area', area, chooseArea],
-  ];
+  const values = { venture: ventureName, sector: query.sector && formatSector(query.sector), area };
+  const show = useSteady((filter: string) => setOpen(filter as Filter));
+  const clear = useSteady((filter: string) =>
+    ({ venture: chooseVenture, sector: chooseSector, area: chooseArea })[filter as Filter](),
+  );
 
   // A filter that is set is never out of sight: the venture's name gives way first, and then the row wraps.
   const { width, fontScale } = useWindowDimensions();
@@ -48,14 +50,15 @@ export function FilterChips({ query, ventures = [], stock, onChange }: FilterChi
 
   return (
     <View className={`flex-row gap-1.5 px-4 ${wraps ? 'flex-wrap' : ''}`}>
-      {chips.map(([filter, value, clear]) => (
+      {FILTERS.map((filter) => (
         <FilterChip
           key={filter}
+          id={filter}
           name={words.field[filter]}
-          value={value}
+          value={values[filter]}
           yields={filter === 'venture'}
-          onOpen={() => setOpen(filter)}
-          onClear={() => clear()}
+          onOpen={show}
+          onClear={clear}
         />
       ))}
       {open && (

@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { useSteady } from '@/hooks/useSteady';
 import { useVacantReport } from '@/hooks/useVacantReport';
 import { words } from '@/i18n';
 import type { VacantQuery } from '@/lib/vacant-query';
@@ -23,6 +24,8 @@ export function ReportBar({ query, empty }: { query: VacantQuery; empty: boolean
     setAsking(false);
     make('share', withPrices);
   };
+  const onDownload = useSteady(() => make('save', isEmployee));
+  const onShare = useSteady(() => (isEmployee && !empty ? setAsking(true) : share(false)));
 
   return (
     <View className="gap-2 border-t border-line bg-surface px-4 py-2.5">
@@ -33,14 +36,14 @@ export function ReportBar({ query, empty }: { query: VacantQuery; empty: boolean
           label={words.report.download}
           icon={roomy ? Download : undefined}
           disabled={Boolean(progress)}
-          onPress={() => make('save', isEmployee)}
+          onPress={onDownload}
           className="flex-auto"
         />
         <Button
           label={words.report.share}
           icon={roomy ? Share2 : undefined}
           disabled={Boolean(progress)}
-          onPress={() => (isEmployee && !empty ? setAsking(true) : share(false))}
+          onPress={onShare}
           className="flex-auto"
         />
         <FloatingMenu docked />

@@ -6,6 +6,7 @@ import { PlotLines } from '@/components/plot/PlotLines';
 import { Button } from '@/components/ui/Button';
 import { Placeholder, Waiting } from '@/components/ui/Placeholder';
 import { SearchBox } from '@/components/ui/SearchBox';
+import { useSteady } from '@/hooks/useSteady';
 import type { VacantPlots } from '@/hooks/useVacantPlots';
 import { words } from '@/i18n';
 import { NO_FILTERS, queryName, type VacantQuery } from '@/lib/vacant-query';
@@ -55,6 +56,8 @@ export function VacantList(props: VacantListProps): ReactNode {
     () => (query.ventureId ? undefined : new Map(asked.map(({ id, name }) => [id, name]))),
     [asked, query.ventureId],
   );
+  const onSearch = useSteady((search: string) => onChange({ search }));
+  const onOrder = useSteady(() => onChange({ order: query.order === 'area' ? 'number' : 'area' }));
   return (
     <PlotLines
       rows={plots.matches.rows}
@@ -70,7 +73,7 @@ export function VacantList(props: VacantListProps): ReactNode {
             <SearchBox
               label={words.field.plotNumber}
               value={query.search ?? ''}
-              onChange={(search) => onChange({ search })}
+              onChange={onSearch}
               className="flex-1"
             />
             <Button
@@ -78,7 +81,7 @@ export function VacantList(props: VacantListProps): ReactNode {
               icon={ArrowUpDown}
               label={words.vacant.orders[query.order]}
               spoken={words.vacant.orderedBy(query.order)}
-              onPress={() => onChange({ order: query.order === 'area' ? 'number' : 'area' })}
+              onPress={onOrder}
             />
           </View>
           <Gaps missing={missing} askedCount={asked.length} syncing={syncing} />

@@ -1,12 +1,12 @@
 import type { Rendition } from '@plot/domain';
-import { memo, type ReactNode } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 import { MediaImage } from '@/components/media/MediaImage';
 import { usePalette } from '@/hooks/usePalette';
 
 /** Plotted land under a gold sun. It stands in for a cover that is missing, loading or out of reach. */
-function Sketch(): ReactNode {
+const Sketch = memo(function Sketch() {
   const { night, dusk, glass, gold } = usePalette();
   return (
     <Svg width="100%" height="100%" viewBox="0 0 360 150" preserveAspectRatio="xMidYMid slice" aria-hidden>
@@ -22,7 +22,7 @@ function Sketch(): ReactNode {
       />
     </Svg>
   );
-}
+});
 
 interface CoverProps {
   mediaId: string | null;
