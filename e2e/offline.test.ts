@@ -1,5 +1,6 @@
 import { expect } from 'vitest';
 import { PLOTS, vacantPlots } from './support/lists';
+import { download } from './support/samples';
 import { test } from './support/world';
 
 const WEEK = 7 * 24 * 3_600_000;
@@ -20,6 +21,25 @@ test('a week later and with no server, a venture that was never opened can be fi
   world.switches.offline = false;
   await app.press('Retry');
   await app.sees('1 plot · updated just now');
+});
+
+test('in airplane mode, a signed-in browser still starts the app and makes a PDF', async ({ world }) => {
+  await world.venture({}, PLOTS);
+  const app = await world.phone('associate');
+  await app.tab('Vacant plots');
+  await app.page.evaluate(() => navigator.serviceWorker.ready.then(() => undefined));
+  const kept = () =>
+    app.page.evaluate(async () =>
+      (await (await caches.open(document.scripts[0].src)).keys()).map(({ url }) => url).join(),
+    );
+  await expect.poll(kept).toMatch(/draw-pdf/);
+  await expect.poll(() => app.storage()).toContain('2424000');
+  expect(await kept()).not.toMatch(/ventures|media/);
+
+  await app.setOffline(true);
+  await app.open('/vacant?facing=W');
+  await app.sees(/^You're offline\. Showing plots/);
+  expect((await download(app, 'Download PDF')).text).toContain('Total: 1 vacant plot');
 });
 
 test('the banner appears by itself once five minutes have passed', async ({ world }) => {

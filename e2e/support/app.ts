@@ -35,9 +35,9 @@ export class App {
     for (const [label, value] of Object.entries(values)) await this.field(label).fill(value);
   }
 
-  /** Only what is on the screen in front: the tabs behind it stay in the page. */
+  /** Only what is on the screen in front: the screens behind it stay in the page. */
   front(locator: Locator) {
-    return locator.and(this.page.locator(':not([aria-hidden=true]:has(button) *)')).filter({ visible: true });
+    return locator.filter({ visible: true });
   }
 
   text(text: string | RegExp) {

@@ -16,6 +16,8 @@ import { GUEST } from '@/lib/storage/shelf';
 import { watchDevice } from '@/lib/sync/device-signals';
 import { resume, useIdentity } from '@/store/identity';
 
+export { Crashed as ErrorBoundary } from '@/components/shell/Crashed';
+
 void preventAutoHideAsync();
 
 export default function RootLayout(): ReactNode {
@@ -44,7 +46,7 @@ export default function RootLayout(): ReactNode {
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>
       <StatusBar style="auto" />
-      <View className="flex-1 items-center bg-night">
+      <View className="flex-1 items-center bg-line">
         <View className="w-full max-w-[620px] flex-1">
           {ready && <AccountScope key={owner} />}
           <ToastHost />

@@ -1,8 +1,10 @@
+import { useIsFocused } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import Building from 'lucide-react-native/icons/building';
 import LandPlot from 'lucide-react-native/icons/land-plot';
 import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/ui/Icon';
 import { usePalette } from '@/hooks/usePalette';
@@ -14,11 +16,17 @@ const TABS = [
   { name: 'profile', title: words.account.profile, glyph: User },
 ];
 
+/** A browser keeps the other tabs in the page, where the Tab key would wander into them. */
+function Scene({ children }: { children: ReactNode }): ReactNode {
+  return <View className={`flex-1 ${useIsFocused() ? '' : 'web:invisible'}`}>{children}</View>;
+}
+
 export default function TabsLayout(): ReactNode {
   const { brand, quiet, surface, line, page } = usePalette();
   const { bottom } = useSafeAreaInsets();
   return (
     <Tabs
+      screenLayout={({ children }) => <Scene>{children}</Scene>}
       screenOptions={{
         headerShown: false,
         sceneStyle: { backgroundColor: page },

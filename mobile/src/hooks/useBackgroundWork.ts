@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { keepAppOffline } from '@/lib/keep-app';
 import { readMe } from '@/services/accounts';
 import { updateUser, useAccount, useUser } from '@/store/identity';
 import { useAfter } from './useAfter';
@@ -20,6 +21,10 @@ export function useBackgroundWork(): void {
   useEffect(() => {
     if (me) updateUser(me);
   }, [me]);
+
+  useEffect(() => {
+    if (started) keepAppOffline().catch(() => undefined);
+  }, [started]);
 
   const { data: list } = useQuery({ ...inventory.listQuery, enabled: false });
   useEffect(() => {

@@ -51,18 +51,20 @@ export function useVacantReport(query: VacantQuery): VacantReport {
     const asked = venturesAsked(list.ventures, query.ventureId);
     const { rows } = matchVacant(orderRows(gatherRows(asked, copies), query.order), query);
     const associateCode = user?.associateCode ?? null;
+    const missing = missingVentures(asked, copies).map(({ name }) => name);
     const report = buildReport({
       rows,
       filters: query,
       associateCode,
       ventureName: query.ventureId && asked[0]?.name,
       ventureNames: new Map(asked.map(({ id, name }) => [id, name])),
-      missingVentures: missingVentures(asked, copies).map(({ name }) => name),
+      missingVentures: missing,
       generatedAt: Date.now(),
       asOf: oldestConfirmation(list, asked, copies),
       withPrices: withPrices && user?.role === 'employee',
     });
-    if (!report) return toast(words.vacant.noMatch);
+    if (!report)
+      return toast(missing.length > 0 ? words.vacant.notCounted(missing, false) : words.vacant.noMatch);
 
     setFraction(0);
     const outcome = await (purpose === 'save' ? saveReport : shareReport)(report, setFraction).catch(() => {

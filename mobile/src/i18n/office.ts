@@ -34,6 +34,9 @@ export const paste = {
   hint: 'Copy the rows with their header. It needs plot number, area and facing; sector, price, status and remarks are optional.',
   example: 'Plot No, Sector, Facing, Area, Status\n1, A, East, 200, Available',
   preview: 'Preview',
+  clear: 'Clear',
+  tooLongToShow: (lines: number): string =>
+    `${countOf(lines, 'line')} pasted. To change them, edit the sheet, clear this and paste again.`,
   allAvailable: 'The list has no status column, so every plot will be added as available.',
   unitAssumed: 'Areas with no unit are read as',
   units: { sqyd: 'sq yd', sqft: 'sq ft', sqm: 'sq m', cents: 'cents' } satisfies Record<AreaUnit, string>,

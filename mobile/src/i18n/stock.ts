@@ -9,6 +9,9 @@ import {
   type Venture,
 } from '@plot/domain';
 
+/** How many missing ventures a message names before it says "and more". */
+export const NAMED_VENTURES = 3;
+
 function breakdown({ totalPlots, availablePlots, blockedPlots, soldPlots }: Venture): string {
   if (totalPlots === 0) return 'No plots yet';
   return `${formatNumber(availablePlots)} available · ${formatNumber(blockedPlots)} blocked · ${formatNumber(soldPlots)} sold`;
@@ -91,8 +94,10 @@ export const vacant = {
   near: (area: number): string => `Near ${formatNumber(area)}`,
   facingTile: (name: string, count: number): string => `${name}, ${countOf(count, 'plot')}`,
   syncing: (held: number, asked: number): string => `Getting plots: ${held} of ${countOf(asked, 'venture')}`,
-  notCounted: (names: string[], others: number, syncing: boolean): string =>
-    `${syncing ? 'Not counted yet' : 'Not on this device, so not counted'}: ${names.join(', ')}${others > 0 ? ` and ${others} more` : ''}.`,
+  notCounted(names: string[], syncing: boolean): string {
+    const others = names.length > NAMED_VENTURES ? ` and ${names.length - NAMED_VENTURES} more` : '';
+    return `${syncing ? 'Not counted yet' : 'Not on this device, so not counted'}: ${names.slice(0, NAMED_VENTURES).join(', ')}${others}.`;
+  },
 };
 
 export const report = {

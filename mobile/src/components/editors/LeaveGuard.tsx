@@ -1,7 +1,8 @@
-import { useNavigation } from 'expo-router';
+import { useIsFocused, useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { ConfirmSheet } from '@/components/ui/Confirm';
+import { useBrowserExit } from '@/hooks/useBrowserExit';
 import { words } from '@/i18n';
 
 interface LeaveGuardProps {
@@ -16,6 +17,7 @@ export function LeaveGuard({ unsaved, afterSave }: LeaveGuardProps): ReactNode {
   const [leaving, setLeaving] = useState<NavigationAction>();
   const saved = afterSave !== undefined;
   usePreventRemove(unsaved && !saved, ({ data }) => setLeaving(data.action));
+  useBrowserExit(useIsFocused() && unsaved && !saved);
 
   const moveOn = useEffectEvent(() => afterSave?.());
   useEffect(() => {

@@ -13,6 +13,9 @@ import { PastePreview } from './PastePreview';
 import { PasteProblemList } from './PasteProblemList';
 import { PasteQuestions } from './PasteQuestions';
 
+/** A text box lays out all of its text at every change, which takes seconds for thousands of lines. */
+const LONGEST_SHOWN = 30_000;
+
 export function PasteEditor({ ventureId }: { ventureId: string }): ReactNode {
   const paste = usePaste(ventureId);
   const { text, summary, failure, added, busy } = paste;
@@ -44,17 +47,25 @@ export function PasteEditor({ ventureId }: { ventureId: string }): ReactNode {
   return (
     <Page title={words.paste.title} footer={footer}>
       <View className="gap-4 p-4">
-        <Field
-          multiline
-          label={words.paste.label}
-          hint={words.paste.hint}
-          placeholder={words.paste.example}
-          value={text}
-          onChangeText={paste.setText}
-          autoCapitalize="none"
-          autoCorrect={false}
-          spellCheck={false}
-        />
+        {text.length > LONGEST_SHOWN ? (
+          <Callout
+            kind="info"
+            message={words.paste.tooLongToShow(text.trimEnd().split('\n').length)}
+            action={{ label: words.paste.clear, onPress: () => paste.setText('') }}
+          />
+        ) : (
+          <Field
+            multiline
+            label={words.paste.label}
+            hint={words.paste.hint}
+            placeholder={words.paste.example}
+            value={text}
+            onChangeText={paste.setText}
+            autoCapitalize="none"
+            autoCorrect={false}
+            spellCheck={false}
+          />
+        )}
         <PasteQuestions paste={paste} />
         {failure?.body?.problems && (
           <PasteProblemList problems={failure.body.problems} problemCount={failure.body.problemCount ?? 0} />

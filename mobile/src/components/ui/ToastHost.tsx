@@ -14,8 +14,8 @@ export function ToastHost(): ReactNode {
   if (!message) return null;
   return (
     <View pointerEvents="none" className="absolute inset-x-4 items-center" style={{ top: top + 12 }}>
-      <View role="alert" className="rounded-2xl border border-glass-line bg-glass px-4 py-3">
-        <Text variant="medium" tone="on-night">
+      <View role="alert" className="rounded-2xl bg-brand px-4 py-3 shadow-md">
+        <Text variant="medium" tone="on-brand">
           {message}
         </Text>
       </View>

@@ -5,8 +5,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { words } from '@/i18n';
-
-const NAMED = 3;
+import { NAMED_VENTURES } from '@/i18n/stock';
 
 interface GapsProps {
   missing: readonly Venture[];
@@ -25,8 +24,10 @@ export function Gaps({ missing, askedCount, syncing }: GapsProps): ReactNode {
       {syncing && <ProgressBar label={words.vacant.syncing(held, askedCount)} fraction={held / askedCount} />}
       <Callout
         kind={syncing ? 'info' : 'warning'}
-        message={words.vacant.notCounted(names.slice(0, NAMED), names.length - NAMED, syncing)}
-        action={names.length > NAMED && { label: words.vacant.seeAll, onPress: () => setListing(true) }}
+        message={words.vacant.notCounted(names, syncing)}
+        action={
+          names.length > NAMED_VENTURES && { label: words.vacant.seeAll, onPress: () => setListing(true) }
+        }
       />
       {listing && (
         <Sheet title={words.vacant.notCountedTitle} onClose={() => setListing(false)}>
