@@ -108,7 +108,11 @@ export const nativeNetworking = {
     return { remove: () => events.off(event, listener) };
   },
   sendRequest(method, _name, url, headers, data, _type, _incremental, _timeout, onId) {
-    if (!url.startsWith(`${ORIGIN}/`)) return console.error(`The app called an outside address: ${url}`);
+    if (!url.startsWith(`${ORIGIN}/`)) {
+      const refusal = `The app called an outside address: ${url}`;
+      console.error(refusal);
+      throw new Error(refusal);
+    }
     onId((lastId += 1));
     void carry(lastId, method, url.slice(ORIGIN.length), headers, data);
   },
