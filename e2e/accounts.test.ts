@@ -43,6 +43,26 @@ test("an expired session returns to Welcome, and the guest's view is kept", asyn
   expect(await app.storage()).not.toMatch(SECRETS);
 });
 
+test("a venture that an employee made private leaves the guest's kept view at sign-out", async ({
+  world,
+}) => {
+  await world.venture({}, PLOTS);
+  const app = await world.phone('guest');
+  await app.tab('Vacant plots');
+  await expect.poll(() => app.storage()).toMatch(/^(?=.*A-10)(?=.*Lakeview)/);
+  await app.tab('Profile');
+  await app.signIn(world.server.employee);
+  await app.openVenture('Lakeview');
+  await app.press('Edit');
+  await app.choose('Private');
+  await app.press('Save');
+  await app.sees('Navigate');
+  await app.press('Back');
+  world.switches.offline = true;
+  await app.signOut();
+  await expect.poll(() => app.storage()).not.toMatch(/A-10|Lakeview/);
+});
+
 test('signing out in one browser tab signs the others out', async ({ world }) => {
   const app = await world.phone('employee');
   const other = await app.page.context().newPage();

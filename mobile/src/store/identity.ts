@@ -52,9 +52,12 @@ async function wipeTraces(keptOwner: string): Promise<void> {
 }
 
 async function endSession(notice: string | null): Promise<void> {
-  useIdentity.getState().account?.close();
+  const { account } = useIdentity.getState();
+  const lastList = account?.inventory.list;
+  account?.close();
   await Promise.allSettled([writeVisitor(null), wipeTraces(GUEST)]);
   await enter(null, notice);
+  useIdentity.getState().account?.inventory.dropHidden(lastList);
   // Until its screens were gone, a picture on its way could still land in the cache.
   await wipeImages().catch(() => undefined);
 }

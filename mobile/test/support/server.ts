@@ -19,6 +19,7 @@ function ask(command, ...args) {
 export const server = {
   login: { email: '', password: '' },
   flip: (switches) => ask('flip', switches),
+  moveAsColleague: (plot, status) => ask('moveAsColleague', plot, status),
   statusForGuest: (path) => ask('statusForGuest', path),
   /** The bytes of a small PDF for a brochure, and of a small picture for any other kind. */
   sample: async (kind) => new Uint8Array(await ask('sample', kind)),

@@ -14,6 +14,10 @@ const commands = {
   close: () => standIn?.close(),
   flip: (switches) => void Object.assign(standIn.switches, switches),
   addAssociate: (associate) => standIn.addAssociate(associate),
+  moveAsColleague: async (plot, status) => {
+    const colleague = await new Client(standIn.url).signIn(await standIn.addEmployee('second@example.com'));
+    return (await colleague.move(plot, status)).status;
+  },
   office: (method, ...args) => employee[method](...args),
   statusForGuest: async (path) => (await new Client(standIn.url).get(path)).status,
   addFile: async (fields) => employee.addMedia(fields, Buffer.from(await commands.sample(fields.kind))),

@@ -1,7 +1,6 @@
 import { MOVES } from '@plot/domain';
 import { onlineManager } from '@tanstack/react-query';
 import { TIMING } from '@/constants/timing';
-import { StockWrites } from '@/lib/sync/stock-writes';
 import { signIn, signOut } from '@/store/identity';
 import { network } from '../support/network';
 import { account, copies, eventually, restart, startSignedIn, sync } from '../support/phone';
@@ -40,11 +39,9 @@ describe('a move whose answer is lost', () => {
   });
 
   test('is a conflict when someone else sold the plot', async () => {
-    await office.move(plot, 'sold');
+    await server.moveAsColleague(plot, 'sold');
     network.loseAnswers(/^POST/);
-    // The server has one employee, so the phone is told that it is another.
-    const writes = new StockWrites(account().api, account().inventory, 'colleague');
-    await expect(writes.movePlot(plot, SELL)).rejects.toMatchObject({ code: 'conflict' });
+    await expect(sell()).rejects.toMatchObject({ code: 'conflict' });
     expect(statusHere()).toBe('sold');
   });
 

@@ -75,6 +75,10 @@ export async function startStandIn({ webRoot, demo = false }: { webRoot?: string
     switches,
     addAssociate: (associate: { email: string; displayName: string; code?: string }) =>
       addUser(store.db, { ...associate, role: 'associate' }),
+    async addEmployee(email: string) {
+      await addUser(store.db, { ...DEMO_EMPLOYEE, email, displayName: 'Second Employee' });
+      return { email, password: DEMO_EMPLOYEE.password };
+    },
     async close() {
       const closed = app.close();
       const dropping = setInterval(() => app.server.closeAllConnections(), 10);

@@ -1,10 +1,7 @@
 import { firstPages } from '@plot/domain';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
-import { Platform } from 'react-native';
-
-/** Points drawn beyond each edge of the screen. Every one is paid for again at each change of filter. */
-const DRAWN_AHEAD = 80;
+import { SCROLLING } from './scrolling';
 
 interface PagedListProps<T> extends Omit<FlashListProps<T>, 'data'> {
   items: readonly T[];
@@ -31,12 +28,10 @@ export function PagedList<T>({ items, question, ...rest }: PagedListProps<T>): R
       onScroll={({ nativeEvent }) => (scrolled.current = nativeEvent.contentOffset.y > 0)}
       onEndReached={() => data.length < items.length && setPaging({ question, pages: pages + 1 })}
       onEndReachedThreshold={1}
-      drawDistance={DRAWN_AHEAD}
       // Anchoring would push an item added at the top out of sight.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
-      // A browser would drop the search box's focus on any scroll, this list's own included.
-      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+      {...SCROLLING}
       {...rest}
     />
   );

@@ -67,6 +67,14 @@ export class Inventory {
     this.patchList((ventures) => ventures.filter(({ id }) => id !== ventureId));
   }
 
+  /** For the guest's copy: drops what a later, signed-in list shows that guests may no longer see. */
+  dropHidden(later: VentureList | undefined): void {
+    if (!later || !this.list || later.confirmedAt < this.list.confirmedAt) return;
+    const shown = new Set(later.ventures.filter(({ isPublic }) => isPublic).map(({ id }) => id));
+    if (this.list.ventures.every(({ id }) => shown.has(id))) return;
+    this.patchList((ventures) => ventures.filter(({ id }) => shown.has(id)));
+  }
+
   private async fetchList(signal: AbortSignal): Promise<VentureList> {
     const previous = this.list;
     const askedAt = Date.now();
