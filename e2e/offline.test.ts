@@ -77,9 +77,9 @@ test('an idle refresh has no body and no follow-up; a sale fetches that venture 
   const venture = await world.venture({}, PLOTS);
   await world.venture({ name: 'Palm Meadows' }, vacantPlots(2));
   const app = await world.phone('associate');
-  await app.tab('Vacant plots');
+  await app.sees('Updated just now');
+  await Promise.all([app.page.waitForResponse('**/ventures'), app.tab('Vacant plots')]);
   await app.sees('7 plots · updated just now');
-  await app.page.waitForTimeout(1000);
   const calls = app.recordCalls();
   await app.press('Refresh');
   await expect.poll(() => calls).toHaveLength(1);

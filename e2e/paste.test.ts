@@ -1,4 +1,5 @@
 import { expect } from 'vitest';
+import { vacantPlots } from './support/lists';
 import { test } from './support/world';
 
 async function preview(world, list) {
@@ -56,6 +57,20 @@ test('unknown words and repeating numbers are put to the employee', async ({ wor
     'sold',
     'blocked',
   ]);
+});
+
+test('a list too long to show is taken whole from the clipboard', async ({ world }) => {
+  const { app } = await preview(world, 'Plot No');
+  await app.field('Plot list').selectText();
+  await app.page.evaluate(
+    (list) => navigator.clipboard.writeText(list),
+    vacantPlots(3000).replaceAll('\n', '\r\n'),
+  );
+  await app.page.keyboard.press('ControlOrMeta+V');
+  await app.sees(/^3,001 lines pasted/);
+  await app.press('Preview');
+  await app.press('Add 3,000 plots');
+  await app.sees('1 sector · 3000 available / 3000 total');
 });
 
 test('a list with no status says that all will be available, and an edit withdraws its preview', async ({

@@ -71,10 +71,8 @@ test('a browser that can share gets the file, offline too, and a cancelled share
 }) => {
   await world.venture({}, PLOTS);
   const app = await world.phone('associate');
-  const fonts = app.page.waitForResponse((response) => response.request().resourceType() === 'fetch');
   await app.tab('Vacant plots');
-  await fonts;
-  await app.page.waitForTimeout(1000);
+  await download(app, 'Download PDF');
   await app.page.evaluate(() => {
     window.shared = [];
     navigator.canShare = () => true;

@@ -1,19 +1,15 @@
 // `npm test`: every check, the quickest first.
-import { existsSync } from 'node:fs';
-import { join } from 'node:path';
 import { build, EXPO } from './setup.js';
-import { ROOT, run } from './steps.js';
-
-const has = (path) => existsSync(join(ROOT, path));
+import { run } from './steps.js';
 
 await build();
 run('npm run lint');
+// Writes the types of the app's routes.
+run('expo customize tsconfig.json', EXPO);
 run('npm run typecheck');
 run('vitest run --root domain');
 run('vitest run --root server');
-if (has('mobile/test')) run('jest', EXPO);
+run('jest', EXPO);
 run('expo export --platform ios --platform android --output-dir dist/phones', EXPO);
-if (has('e2e')) {
-  const { findChromium } = await import('./chromium.js');
-  run('vitest run --config e2e/vitest.config.ts', { env: { CHROME_PATH: findChromium() } });
-}
+const { findChromium } = await import('./chromium.js');
+run('vitest run --config e2e/vitest.config.ts', { env: { CHROME_PATH: findChromium() } });

@@ -6,6 +6,7 @@ import { Page } from '@/components/shell/Page';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { Field } from '@/components/ui/Field';
+import { useLongPaste } from '@/hooks/useLongPaste';
 import { usePaste } from '@/hooks/usePaste';
 import { words } from '@/i18n';
 import { toast } from '@/store/toast';
@@ -14,11 +15,12 @@ import { PasteProblemList } from './PasteProblemList';
 import { PasteQuestions } from './PasteQuestions';
 
 /** A text box lays out all of its text at every change, which takes seconds for thousands of lines. */
-const LONGEST_SHOWN = 30_000;
+const LONGEST_SHOWN = 20_000;
 
 export function PasteEditor({ ventureId }: { ventureId: string }): ReactNode {
   const paste = usePaste(ventureId);
   const { text, summary, failure, added, busy } = paste;
+  useLongPaste(LONGEST_SHOWN, paste.setText);
   const finish = (): void => {
     toast(words.paste.added(added ?? 0));
     router.dismissTo({ pathname: '/venture/[id]', params: { id: ventureId } });

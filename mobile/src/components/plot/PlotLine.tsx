@@ -1,6 +1,6 @@
 import { FACING_NAMES, formatArea, formatRupees, formatSector, type Plot, type PlotRow } from '@plot/domain';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { Box } from '@/components/ui/Box';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
 import { StatusPill } from './StatusPill';
@@ -38,12 +38,12 @@ export const PlotLine = memo(function PlotLine({
       >
         {plot.plotNumber}
       </Text>
-      <View className="flex-1">
+      <Box className="flex-1">
         <Text variant="label">{formatArea(plot.areaSqYd)}</Text>
         <Text variant="caption" tone="quiet">
           {`${formatSector(sectorName)} · ${FACING_NAMES[plot.facing]}${ventureName ? `\n${ventureName}` : ''}`}
         </Text>
-      </View>
+      </Box>
       {showStatus ? (
         <StatusPill status={plot.status} />
       ) : plot.price ? (

@@ -1,8 +1,8 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import X from 'lucide-react-native/icons/x';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { words } from '@/i18n';
+import { Box } from './Box';
 import { Icon } from './Icon';
 import { Tap } from './Tap';
 import { Text } from './Text';
@@ -53,7 +53,7 @@ export const FilterChip = memo(function FilterChip({
   yields,
 }: FilterChipProps) {
   return (
-    <View className={`${pill(Boolean(value))} max-w-full ${yields ? 'shrink' : ''}`}>
+    <Box className={`${pill(Boolean(value))} max-w-full ${yields ? 'shrink' : ''}`}>
       <Tap
         onPress={() => onOpen(id)}
         aria-label={value ? `${name}: ${value}` : name}
@@ -80,6 +80,6 @@ export const FilterChip = memo(function FilterChip({
           <Icon glyph={X} size={15} tone="brand" />
         </Tap>
       )}
-    </View>
+    </Box>
   );
 });

@@ -1,7 +1,7 @@
 import { firstPages } from '@plot/domain';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
-import { SCROLLING } from './scrolling';
+import { SCROLLING } from './gestures';
 
 interface PagedListProps<T> extends Omit<FlashListProps<T>, 'data'> {
   items: readonly T[];

@@ -7,6 +7,7 @@ import { Keyboard, Pressable, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDismiss } from '@/hooks/useDismiss';
 import { words } from '@/i18n';
+import { DRAGGING } from './gestures';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -53,6 +54,7 @@ function OpenSheet({ title, onClose, badge, children }: SheetProps): ReactNode {
         ref={sheet}
         onClose={onClose}
         enablePanDownToClose
+        {...DRAGGING}
         keyboardBlurBehavior="restore"
         maxDynamicContentSize={height - insets.top - 48}
         animationConfigs={{ duration: 220 }}

@@ -1,5 +1,6 @@
 import { memo } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import type { TextProps as NativeTextProps } from 'react-native';
+import { BareText } from './BareText';
 
 // Line heights leave room for Telugu's marks above and below the line.
 const VARIANTS = {
@@ -31,7 +32,17 @@ const TONES = {
 };
 export type Tone = keyof typeof TONES;
 
-interface TextProps extends NativeTextProps {
+interface TextProps extends Pick<
+  NativeTextProps,
+  | 'children'
+  | 'className'
+  | 'numberOfLines'
+  | 'selectable'
+  | 'maxFontSizeMultiplier'
+  | 'testID'
+  | 'aria-hidden'
+> {
+  role?: 'heading' | 'alert';
   variant?: keyof typeof VARIANTS;
   tone?: Tone;
 }
@@ -43,7 +54,7 @@ export const Text = memo(function Text({
   ...rest
 }: TextProps) {
   return (
-    <NativeText
+    <BareText
       maxFontSizeMultiplier={2}
       className={`${VARIANTS[variant]} ${TONES[tone]} ${className}`}
       {...rest}

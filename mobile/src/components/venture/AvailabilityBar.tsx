@@ -1,7 +1,7 @@
 import { COUNT_FIELDS, STATUSES, type Venture } from '@plot/domain';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { STATUS_LOOK } from '@/components/plot/StatusPill';
+import { Box } from '@/components/ui/Box';
 import { Text } from '@/components/ui/Text';
 import { words } from '@/i18n';
 
@@ -11,21 +11,21 @@ export function AvailabilityBar({ venture }: { venture: Venture }): ReactNode {
     ({ count }) => count > 0,
   );
   return (
-    <View className="gap-1.5">
-      <View
+    <Box className="gap-1.5">
+      <Box
         className={`h-1.5 flex-row gap-0.5 overflow-hidden rounded-full ${shares.length === 0 ? 'bg-line' : ''}`}
       >
         {shares.map(({ status, count }) => (
-          <View
+          <Box
             key={status}
             className={`min-w-1 ${STATUS_LOOK[status].fill}`}
             style={{ flexGrow: count, flexBasis: 0 }}
           />
         ))}
-      </View>
+      </Box>
       <Text variant="caption" tone="quiet">
         {words.ventures.breakdown(venture)}
       </Text>
-    </View>
+    </Box>
   );
 }

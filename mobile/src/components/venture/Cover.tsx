@@ -1,11 +1,11 @@
 import type { Rendition } from '@plot/domain';
-import { memo } from 'react';
-import { View } from 'react-native';
+import { memo, useState } from 'react';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 import { MediaImage } from '@/components/media/MediaImage';
+import { Box } from '@/components/ui/Box';
 import { usePalette } from '@/hooks/usePalette';
 
-/** Plotted land under a gold sun. It stands in for a cover that is missing, loading or out of reach. */
+/** Plotted land under a gold sun. It stands in for a cover that is missing or out of reach. */
 const Sketch = memo(function Sketch() {
   const { night, dusk, glass, gold } = usePalette();
   return (
@@ -31,12 +31,15 @@ interface CoverProps {
 }
 
 export const Cover = memo(function Cover({ mediaId, size = 'small', aspectRatio = 2.4 }: CoverProps) {
+  const [failedId, setFailedId] = useState<string | null>(null);
   return (
-    <View className="w-full overflow-hidden bg-dusk" style={{ aspectRatio }}>
-      <View className="absolute inset-0">
-        <Sketch />
-      </View>
-      {mediaId && <MediaImage id={mediaId} size={size} />}
-    </View>
+    <Box className="w-full overflow-hidden bg-line" style={{ aspectRatio }}>
+      {(!mediaId || mediaId === failedId) && (
+        <Box className="absolute inset-0">
+          <Sketch />
+        </Box>
+      )}
+      {mediaId && <MediaImage id={mediaId} size={size} onError={() => setFailedId(mediaId)} />}
+    </Box>
   );
 });

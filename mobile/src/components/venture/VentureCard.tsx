@@ -2,7 +2,8 @@ import { formatNumber, layoutSummary, type Venture } from '@plot/domain';
 import { router } from 'expo-router';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { memo, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
+import { Box } from '@/components/ui/Box';
 import { Icon } from '@/components/ui/Icon';
 import { Tap } from '@/components/ui/Tap';
 import { Text, type Tone } from '@/components/ui/Text';
@@ -15,14 +16,14 @@ import { VentureBadges } from './VentureBadges';
 
 function Count({ value, label, tone }: { value: number; label: string; tone: Tone }): ReactNode {
   return (
-    <View className="items-center">
+    <Box className="items-center">
       <Text variant="title" tone={tone} maxFontSizeMultiplier={1.5} className="-mb-0.5">
         {formatNumber(value)}
       </Text>
       <Text variant="caption" tone="quiet" maxFontSizeMultiplier={1.5}>
         {label}
       </Text>
-    </View>
+    </Box>
   );
 }
 
@@ -46,24 +47,24 @@ export const VentureCard = memo(function VentureCard({ venture }: { venture: Ven
         <Cover mediaId={venture.coverMediaId} />
       </Tap>
       <VentureBadges venture={venture} aria-hidden />
-      <View aria-hidden className="gap-2.5 px-4 pb-2.5 pt-3">
-        <View className="flex-row flex-wrap gap-x-3 gap-y-1">
-          <View className="min-w-[130px] flex-1 gap-1">
+      <Box aria-hidden className="gap-2.5 px-4 pb-2.5 pt-3">
+        <Box className="flex-row flex-wrap gap-x-3 gap-y-1">
+          <Box className="min-w-[130px] flex-1 gap-1">
             <Text variant="figure">{name}</Text>
             <Location text={venture.locationText} />
-          </View>
-          <View className="flex-row items-start gap-3.5">
+          </Box>
+          <Box className="flex-row items-start gap-3.5">
             <Count
               value={availablePlots}
               label={words.ventures.available}
               tone={availablePlots > 0 ? 'available-ink' : 'quiet'}
             />
             <Count value={totalPlots} label={words.ventures.total} tone="ink" />
-          </View>
-        </View>
+          </Box>
+        </Box>
         <AvailabilityBar venture={venture} />
-      </View>
-      <View className="mx-4 min-h-[52px] flex-row items-center gap-2 border-t border-line py-1">
+      </Box>
+      <Box className="mx-4 min-h-[52px] flex-row items-center gap-2 border-t border-line py-1">
         <Text aria-hidden variant="note" className="flex-1">
           {layoutSummary(venture)}
         </Text>
@@ -73,15 +74,15 @@ export const VentureCard = memo(function VentureCard({ venture }: { venture: Ven
             onPress={() => router.navigate(vacantHref(id))}
             className="min-h-11 justify-center"
           >
-            <View className="flex-row items-center gap-1 rounded-full bg-wash px-3 py-2">
+            <Box className="flex-row items-center gap-1 rounded-full bg-wash px-3 py-2">
               <Text variant="tag" tone="brand">
                 {words.ventures.vacant}
               </Text>
               <Icon glyph={ArrowRight} size={14} tone="brand" />
-            </View>
+            </Box>
           </Tap>
         )}
-      </View>
+      </Box>
     </Pressable>
   );
 });
