@@ -37,7 +37,7 @@ test("120 matches give 120 rows, in the PDF and in the phones' HTML", async ({ w
   const printer = await app.page.context().newPage();
   await printer.setContent(html);
   expect(await printer.locator('body').innerText()).toContain('శ్రీ <b>లేక్</b> వ్యూ');
-  expect(rowsOf(pdfText(await printer.pdf({ preferCSSPageSize: true })))).toEqual(rowsOf(text));
+  expect(rowsOf(await pdfText(await printer.pdf({ preferCSSPageSize: true })))).toEqual(rowsOf(text));
 });
 
 test('a report refreshes first, so a plot sold a moment ago is not in it', async ({ world }) => {

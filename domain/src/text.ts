@@ -19,7 +19,7 @@ export function searchKey(text: string): string {
  * A key that orders naturally (2, 10, 10A, A-2, A-10) under plain `<`, since `localeCompare` is slow on
  * phones. Each run of digits is prefixed with its length.
  */
-export function naturalKey(text: string): string {
+function naturalKey(text: string): string {
   return sameKey(text).replace(
     /0*(\d+)/g,
     (_run, digits: string) => String(digits.length).padStart(2, '0') + digits,

@@ -1,4 +1,4 @@
-import { execFileSync } from 'node:child_process';
+import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { picture } from '../../server/test/support/files';
 import type { App } from './app';
 
@@ -28,8 +28,21 @@ export async function tapLayout(app: App, x: number, y: number) {
   await app.page.mouse.click(point.x, point.y);
 }
 
-export function pdfText(pdf: Buffer) {
-  return execFileSync('pdftotext', ['-layout', '-', '-'], { input: pdf, encoding: 'utf8' });
+/** A PDF's text, line by line, with two spaces between cells and a form feed after each page. */
+export async function pdfText(bytes: Buffer) {
+  const pdf = await getDocument({ data: new Uint8Array(bytes) }).promise;
+  let text = '';
+  for (let number = 1; number <= pdf.numPages; number += 1) {
+    const { items } = await (await pdf.getPage(number)).getTextContent();
+    let lastY;
+    for (const { str, transform } of items.filter((item) => item.str.trim())) {
+      text += (Math.abs(transform[5] - lastY) < 4 ? '  ' : '\n') + str;
+      lastY = transform[5];
+    }
+    text += '\n\f';
+  }
+  await pdf.destroy();
+  return text;
 }
 
 /** The file that pressing these buttons downloads. */
@@ -38,5 +51,5 @@ export async function download(app: App, ...buttons: string[]) {
   for (const button of buttons) await app.press(button);
   const file = await started;
   const bytes = Buffer.concat(await (await file.createReadStream()).toArray());
-  return { name: file.suggestedFilename(), bytes, text: pdfText(bytes) };
+  return { name: file.suggestedFilename(), bytes, text: await pdfText(bytes) };
 }

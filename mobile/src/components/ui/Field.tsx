@@ -16,7 +16,7 @@ export function Field({ label, error, hint, className = '', ...input }: FieldPro
         aria-label={label}
         placeholderTextColor={usePalette().quiet}
         textAlignVertical={input.multiline ? 'top' : 'center'}
-        className={`rounded-xl border bg-surface px-3.5 py-2.5 font-w400 text-[16px] text-ink ${height} ${error ? 'border-sold' : 'border-line'} ${className}`}
+        className={`rounded-xl border bg-surface web:outline-brand px-3.5 py-2.5 font-w400 text-[16px] text-ink ${height} ${error ? 'border-sold' : 'border-line'} ${className}`}
         {...input}
       />
     </Labelled>

@@ -45,7 +45,7 @@ export const SearchBox = memo(function SearchBox({
         enterKeyHint="search"
         maxLength={120}
         maxFontSizeMultiplier={1.5}
-        className={`min-h-[46px] w-full rounded-[14px] border py-2 pl-10 font-w400 text-[15px] ${value ? 'pr-11' : 'pr-2'} ${box}`}
+        className={`min-h-[46px] w-full web:outline-brand rounded-[14px] border py-2 pl-10 font-w400 text-[15px] ${value ? 'pr-11' : 'pr-2'} ${box}`}
       />
       <View pointerEvents="none" className="absolute left-3.5">
         <Icon glyph={Search} size={17} tone={hint} />
