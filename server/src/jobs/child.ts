@@ -1,4 +1,4 @@
-// The program of a child process: it does one job, sends the outcome and ends.
+// The program of a child process: it answers each order, and ends when its parent lets go of it.
 import { IN_THIS_PROCESS, type Jobs } from './jobs';
 
 export interface Order {
@@ -11,10 +11,10 @@ export interface Outcome {
   error?: { code?: string; message: string };
 }
 
-process.once('message', async ({ job, args }: Order) => {
+process.on('message', async ({ job, args }: Order) => {
   const outcome: Outcome = await Reflect.apply(IN_THIS_PROCESS[job], undefined, args).then(
     (result: unknown) => ({ result }),
     ({ code, message }: NodeJS.ErrnoException) => ({ error: { code, message } }),
   );
-  process.send?.(outcome, () => process.exit());
+  process.send?.(outcome);
 });
