@@ -73,6 +73,20 @@ test('a list too long to show is taken whole from the clipboard', async ({ world
   await app.sees('1 sector · 3000 available / 3000 total');
 });
 
+test('leaving a half-typed plot for a paste asks first, and the paste then finishes', async ({ world }) => {
+  await world.venture();
+  const app = await world.phone('employee');
+  await app.openVenture('Lakeview');
+  await app.press('Add plot');
+  await app.fill({ 'Plot number': '1' });
+  await app.press('Paste a list instead');
+  await app.press('Discard');
+  await app.fill({ 'Plot list': vacantPlots(2) });
+  await app.press('Preview');
+  await app.press('Add 2 plots');
+  await app.sees('1 sector · 2 available / 2 total');
+});
+
 test('a list with no status says that all will be available, and an edit withdraws its preview', async ({
   world,
 }) => {

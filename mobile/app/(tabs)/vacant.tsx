@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { FloatingMenu } from '@/components/shell/FloatingMenu';
 import { AgeLine, StaleBanner } from '@/components/shell/Freshness';
 import { RefreshButton } from '@/components/shell/RefreshButton';
 import { TabHeader } from '@/components/shell/TabHeader';
+import { Box } from '@/components/ui/Box';
 import { NotLoaded } from '@/components/ui/Placeholder';
 import { FacingTiles } from '@/components/vacant/FacingTiles';
 import { FilterChips } from '@/components/vacant/FilterChips';
@@ -20,16 +20,16 @@ export default function VacantScreen(): ReactNode {
 
   if (!freshness) {
     return (
-      <View className="flex-1">
+      <Box className="flex-1">
         <TabHeader title={words.vacant.title} />
         <NotLoaded error={plots.error} onRetry={refresh} />
         <FloatingMenu />
-      </View>
+      </Box>
     );
   }
 
   return (
-    <View className="flex-1">
+    <Box className="flex-1">
       <TabHeader
         title={words.vacant.title}
         subtitle={
@@ -46,6 +46,6 @@ export default function VacantScreen(): ReactNode {
       <StaleBanner freshness={freshness} subject="plots" onRetry={refresh} retrying={refreshing} />
       <VacantList plots={plots} query={query} onChange={change} />
       <ReportBar query={query} empty={matches.rows.length === 0} />
-    </View>
+    </Box>
   );
 }

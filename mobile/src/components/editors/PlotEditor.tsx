@@ -40,8 +40,7 @@ export function PlotEditor({ ventureId, sectors, plot }: PlotEditorProps): React
     },
   });
   const { form } = editor;
-  const open = (pathname: '/office/paste' | '/office/sector') => () =>
-    router.push({ pathname, params: { venture: ventureId } });
+  const params = { venture: ventureId };
 
   return (
     <EditorPage
@@ -61,7 +60,7 @@ export function PlotEditor({ ventureId, sectors, plot }: PlotEditorProps): React
           variant="tint"
           icon={ClipboardPaste}
           label={words.paste.fromEditor}
-          onPress={open('/office/paste')}
+          onPress={() => router.replace({ pathname: '/office/paste', params })}
         />
       )}
       <FormField
@@ -81,7 +80,7 @@ export function PlotEditor({ ventureId, sectors, plot }: PlotEditorProps): React
         variant="plain"
         icon={Plus}
         label={words.editor.addSector}
-        onPress={open('/office/sector')}
+        onPress={() => router.push({ pathname: '/office/sector', params })}
         className="-my-3 -ml-3 self-start"
       />
       <FormChoices form={form} name="facing" label={words.field.facing} options={optionsOf(FACING_NAMES)} />

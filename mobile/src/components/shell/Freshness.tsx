@@ -1,6 +1,6 @@
 import Clock from 'lucide-react-native/icons/clock';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Callout } from '@/components/ui/Callout';
 import { Text } from '@/components/ui/Text';
@@ -14,7 +14,7 @@ function useAge(freshness: Freshness): { stale: Staleness | null; moment: string
   const stale = staleness(freshness, useOnline(), now);
   return {
     stale,
-    moment: formatMoment(freshness.asOf, now),
+    moment: stale ? formatMoment(freshness.asOf, now) : '',
     minutes: Math.floor((now - freshness.asOf) / 60_000),
   };
 }
@@ -39,7 +39,13 @@ interface StaleBannerProps {
   inset?: boolean;
 }
 
-export function StaleBanner({ freshness, subject, onRetry, retrying, inset }: StaleBannerProps): ReactNode {
+export const StaleBanner = memo(function StaleBanner({
+  freshness,
+  subject,
+  onRetry,
+  retrying,
+  inset,
+}: StaleBannerProps) {
   const { stale, moment } = useAge(freshness);
   if (!stale) return null;
   return (
@@ -53,4 +59,4 @@ export function StaleBanner({ freshness, subject, onRetry, retrying, inset }: St
       />
     </View>
   );
-}
+});

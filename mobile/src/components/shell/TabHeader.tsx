@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Box } from '@/components/ui/Box';
 import { Text } from '@/components/ui/Text';
 
 interface TabHeaderProps {
@@ -13,17 +13,17 @@ interface TabHeaderProps {
 export function TabHeader({ title, subtitle, action, children }: TabHeaderProps): ReactNode {
   const { top } = useSafeAreaInsets();
   return (
-    <View className="gap-2 border-b border-line bg-surface pb-3" style={{ paddingTop: top + 12 }}>
-      <View className="flex-row items-center pl-4 pr-1.5">
-        <View className="flex-1">
+    <Box className="gap-2 border-b border-line bg-surface pb-3" style={{ paddingTop: top + 12 }}>
+      <Box className="flex-row items-center pl-4 pr-1.5">
+        <Box className="flex-1">
           <Text role="heading" variant="title" maxFontSizeMultiplier={1.4}>
             {title}
           </Text>
           {subtitle}
-        </View>
+        </Box>
         {action}
-      </View>
+      </Box>
       {children}
-    </View>
+    </Box>
   );
 }

@@ -1,6 +1,6 @@
 import { FACING_NAMES, FACINGS, formatNumber, type Facing } from '@plot/domain';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Box } from '@/components/ui/Box';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
 import { words } from '@/i18n';
@@ -23,7 +23,7 @@ const Tile = memo(function Tile({ facing, count, chosen, onToggle }: TileProps) 
       onPress={() => onToggle(facing)}
       className="flex-1 px-0.5"
     >
-      <View className={`min-h-[46px] items-center justify-center rounded-xl border ${box}`}>
+      <Box className={`min-h-[46px] items-center justify-center rounded-xl border ${box}`}>
         <Text variant="label" tone={chosen ? 'on-brand' : dim ? 'quiet' : 'ink'} maxFontSizeMultiplier={1.2}>
           {facing}
         </Text>
@@ -35,7 +35,7 @@ const Tile = memo(function Tile({ facing, count, chosen, onToggle }: TileProps) 
         >
           {count < 10_000 ? formatNumber(count) : `${Math.floor(count / 1000)}k+`}
         </Text>
-      </View>
+      </Box>
     </Tap>
   );
 });
@@ -49,7 +49,7 @@ interface FacingTilesProps {
 /** The eight facings, each with the number of plots that choosing it would give. */
 export function FacingTiles({ counts, chosen, onToggle }: FacingTilesProps): ReactNode {
   return (
-    <View role="group" aria-label={words.field.facing} className="flex-row px-3.5">
+    <Box role="group" aria-label={words.field.facing} className="flex-row px-3.5">
       {FACINGS.map((facing) => (
         <Tile
           key={facing}
@@ -59,6 +59,6 @@ export function FacingTiles({ counts, chosen, onToggle }: FacingTilesProps): Rea
           onToggle={onToggle}
         />
       ))}
-    </View>
+    </Box>
   );
 }

@@ -1,6 +1,7 @@
 import { formatAreaRange, formatSector, matchVacant, type PlotRow, type Venture } from '@plot/domain';
 import { useState, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
+import { Box } from '@/components/ui/Box';
 import { FilterChip } from '@/components/ui/Chip';
 import { Sheet } from '@/components/ui/Sheet';
 import { useSteady } from '@/hooks/useSteady';
@@ -49,7 +50,7 @@ export function FilterChips({ query, ventures = [], stock, onChange }: FilterChi
   const wraps = width / fontScale < 360 || Boolean(query.sector && area);
 
   return (
-    <View className={`flex-row gap-1.5 px-4 ${wraps ? 'flex-wrap' : ''}`}>
+    <Box className={`flex-row gap-1.5 px-4 ${wraps ? 'flex-wrap' : ''}`}>
       {FILTERS.map((filter) => (
         <FilterChip
           key={filter}
@@ -84,6 +85,6 @@ export function FilterChips({ query, ventures = [], stock, onChange }: FilterChi
           )}
         </Sheet>
       )}
-    </View>
+    </Box>
   );
 }

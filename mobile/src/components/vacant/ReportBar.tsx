@@ -1,8 +1,9 @@
 import Download from 'lucide-react-native/icons/download';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useState, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { FloatingMenu } from '@/components/shell/FloatingMenu';
+import { Box } from '@/components/ui/Box';
 import { Button } from '@/components/ui/Button';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Sheet } from '@/components/ui/Sheet';
@@ -28,9 +29,9 @@ export function ReportBar({ query, empty }: { query: VacantQuery; empty: boolean
   const onShare = useSteady(() => (isEmployee && !empty ? setAsking(true) : share(false)));
 
   return (
-    <View className="gap-2 border-t border-line bg-surface px-4 py-2.5">
+    <Box className="gap-2 border-t border-line bg-surface px-4 py-2.5">
       {progress && <ProgressBar {...progress} />}
-      <View className="flex-row items-center gap-2">
+      <Box className="flex-row items-center gap-2">
         <Button
           variant="outline"
           label={words.report.download}
@@ -47,7 +48,7 @@ export function ReportBar({ query, empty }: { query: VacantQuery; empty: boolean
           className="flex-auto"
         />
         <FloatingMenu docked />
-      </View>
+      </Box>
       {asking && (
         <Sheet title={words.report.pricesQuestion} onClose={() => setAsking(false)}>
           <Text tone="quiet">{words.report.pricesWarning}</Text>
@@ -55,6 +56,6 @@ export function ReportBar({ query, empty }: { query: VacantQuery; empty: boolean
           <Button variant="outline" label={words.report.withPrices} onPress={() => share(true)} />
         </Sheet>
       )}
-    </View>
+    </Box>
   );
 }

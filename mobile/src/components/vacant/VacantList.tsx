@@ -1,8 +1,8 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { PlotLines } from '@/components/plot/PlotLines';
+import { Box } from '@/components/ui/Box';
 import { Button } from '@/components/ui/Button';
 import { Placeholder, Waiting } from '@/components/ui/Placeholder';
 import { SearchBox } from '@/components/ui/SearchBox';
@@ -68,8 +68,8 @@ export function VacantList(props: VacantListProps): ReactNode {
       onRefresh={plots.refresh}
       empty={<NoRows {...props} />}
       header={
-        <View className="gap-2.5 px-4 pb-2.5 pt-3">
-          <View className="flex-row gap-2.5">
+        <Box className="gap-2.5 px-4 pb-2.5 pt-3">
+          <Box className="flex-row gap-2.5">
             <SearchBox
               label={words.field.plotNumber}
               value={query.search ?? ''}
@@ -83,9 +83,9 @@ export function VacantList(props: VacantListProps): ReactNode {
               spoken={words.vacant.orderedBy(query.order)}
               onPress={onOrder}
             />
-          </View>
+          </Box>
           <Gaps missing={missing} askedCount={asked.length} syncing={syncing} />
-        </View>
+        </Box>
       }
     />
   );
