@@ -8,6 +8,9 @@ const dmSans = (weight) => [`DMSans_${weight}`, 'sans-serif'];
 module.exports = {
   content: ['./app/**/*.tsx', './src/**/*.{ts,tsx}'],
   presets: [require('nativewind/preset')],
+  // No class is ever set: the variables below follow the system. With 'media', NativeWind throws in a browser
+  // under the dev server.
+  darkMode: 'class',
   theme: {
     extend: {
       colors: mapColours(palette.light, ([name]) => [name, `var(--${name})`]),
