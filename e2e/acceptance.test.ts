@@ -1,5 +1,8 @@
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import sharp from 'sharp';
-import { expect } from 'vitest';
+import { expect, onTestFinished } from 'vitest';
 import { pdfOf } from '../server/test/support/files';
 import { PLOTS } from './support/lists';
 import { addLayout, download, layoutPoint, tapLayout } from './support/samples';
@@ -192,11 +195,11 @@ test('check 11: a 25 MB brochure is rejected with a size message', async ({ worl
   await app.openVenture('Lakeview');
   await app.press('Brochure');
   await app.press('Upload media');
-  await app.pick('Choose a PDF', {
-    name: 'big.pdf',
-    mimeType: 'application/pdf',
-    buffer: pdfOf(25 * 2 ** 20),
-  });
+  // From a file on disk: a buffer of this size takes too long to hand to the browser.
+  const folder = await mkdtemp(join(tmpdir(), 'plot-upload-'));
+  onTestFinished(() => rm(folder, { recursive: true }));
+  await writeFile(join(folder, 'big.pdf'), pdfOf(25 * 2 ** 20));
+  await app.pick('Choose a PDF', join(folder, 'big.pdf'));
   await app.sees('That file is too large. A PDF can be up to 20 MB.');
   await app.fill({ Title: 'Big' });
   await app.press('Upload');

@@ -11,6 +11,7 @@
     flex-shrink: 0;
     align-items: stretch;
     min-width: 0;
+    min-height: 0;
     text-align: start;
     user-select: none;
     touch-action: manipulation;

@@ -100,7 +100,7 @@ export class App {
     await this.sees('Continue as guest');
   }
 
-  async pick(buttonName: string, file: { name: string; mimeType: string; buffer: Buffer }) {
+  async pick(buttonName: string, file: string | { name: string; mimeType: string; buffer: Buffer }) {
     const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), this.press(buttonName)]);
     await chooser.setFiles(file);
   }
