@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-export const idSchema = z.string().regex(/^[\w-]{1,40}$/, 'That is not a valid id');
+export const ID_PATTERN = /^[\w-]{1,40}$/;
+export const idSchema = z.string().regex(ID_PATTERN, 'That is not a valid id');
 
 /** An ISO 8601 time in UTC with milliseconds. A write echoes the one that it loaded. */
 export const timeSchema = z.string({ error: 'Send the updatedAt that you loaded' }).max(40);

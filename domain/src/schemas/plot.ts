@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { FACINGS } from '../facing';
 import { STATUSES } from '../status';
 import { sameKey } from '../text';
-import { idSchema, rangeSchema, textSchema, timeSchema } from './common';
+import { ID_PATTERN, idSchema, rangeSchema, textSchema, timeSchema } from './common';
 import { sectorSchema, type Sector } from './sector';
 
 export const facingSchema = z.enum(FACINGS, { error: 'Choose a facing' });
@@ -53,7 +53,7 @@ export const plotFieldsSchema = z.object({
     (text) => sameKey(text) !== '',
     'Plot number is required',
   ),
-  sectorId: z.string({ error: 'Choose a sector' }).regex(/^[\w-]{1,40}$/, 'Choose a sector'),
+  sectorId: z.string({ error: 'Choose a sector' }).regex(ID_PATTERN, 'Choose a sector'),
   facing: facingSchema,
   areaSqYd: rangeSchema('Area must be between 1 and 100,000', 1, 100_000).overwrite(decimals(2)),
   price: rangeSchema('Price must be an amount in rupees, up to ₹10,000 crore', 0, 1e11)

@@ -5,7 +5,7 @@ import type { Failure } from '@/lib/failure';
 import { removeReportFiles } from '@/lib/report/report-file';
 import { removePickedCopies } from '@/lib/storage/picked-copies';
 import { GUEST, hasShelvesExcept, wipeShelvesExcept } from '@/lib/storage/shelf';
-import { readVisitor, writeVisitor, type Visitor } from '@/lib/storage/visitor';
+import { readVisitor, sessionOf, writeVisitor, type Visitor } from '@/lib/storage/visitor';
 import { openAccount, wipeImages, type Account } from '@/lib/sync/account';
 import { requestSession, revokeSession } from '@/services/accounts';
 
@@ -18,8 +18,6 @@ interface Identity {
 }
 
 export const useIdentity = create<Identity>(() => ({ account: null, visitor: null, notice: null }));
-
-const sessionOf = (visitor: Visitor): Exclude<Visitor, 'guest'> => (visitor === 'guest' ? null : visitor);
 
 export function useUser(): User | null {
   return useIdentity(({ visitor }) => sessionOf(visitor)?.user ?? null);

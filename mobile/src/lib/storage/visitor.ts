@@ -7,6 +7,8 @@ const KEY = 'visitor';
 /** Who was using the app: a session, a guest who chose to be one, or nobody yet. */
 export type Visitor = Session | 'guest' | null;
 
+export const sessionOf = (visitor: Visitor): Session | null => (visitor === 'guest' ? null : visitor);
+
 export async function readVisitor(): Promise<Visitor> {
   const [stored, token] = await Promise.all([disk.read(KEY), tokenStore.read()]);
   const user = parseStored<User | 'guest' | null>(stored);
@@ -17,7 +19,7 @@ export async function readVisitor(): Promise<Visitor> {
 }
 
 export async function writeVisitor(visitor: Visitor): Promise<void> {
-  const session = visitor === 'guest' ? null : visitor;
+  const session = sessionOf(visitor);
   await disk.write(KEY, JSON.stringify(session?.user ?? visitor));
   await (session ? tokenStore.write(session.token) : tokenStore.remove());
 }
